@@ -1,0 +1,56 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { SECOND_MS } from "@domain/time";
+import TestLoginPage from "./TestLoginPage";
+import { createTestLoginCookies, SLOW_RESPONSE_DELAY_MS } from "./testLogins";
+
+const USER_AGENT = "LeewayTestLogin/1.0";
+
+/** Stands in for the LoginView service: the same props and events, with no web view. */
+const TestLoginView = ({
+  url,
+  onUrlChange,
+  onLoadingChange,
+  onLoadError,
+  onCookiesRead,
+}) => {
+  const [cookies, setCookies] = useState(null);
+  const [isLoading, setIsLoading] = useState(false);
+
+  const reportPage = useEffectEvent(() => {
+    onUrlChange(url);
+    onLoadingChange(isLoading);
+  });
+  const reportCookies = useEffectEvent(() => {
+    onCookiesRead({ url, cookies, userAgent: USER_AGENT });
+  });
+
+  useEffect(() => {
+    reportPage();
+    if (isLoading) {
+      const timer = setTimeout(
+        () => setIsLoading(false),
+        SLOW_RESPONSE_DELAY_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [url, isLoading]);
+
+  useEffect(() => {
+    if (cookies) {
+      reportCookies();
+      const timer = setInterval(() => reportCookies(), SECOND_MS);
+      return () => clearInterval(timer);
+    }
+  }, [cookies]);
+
+  return (
+    <TestLoginPage
+      isLoading={isLoading}
+      onSignIn={(loginKind) => setCookies(createTestLoginCookies(loginKind))}
+      onLoadSlowly={() => setIsLoading(true)}
+      onFailLoad={() => onLoadError()}
+    />
+  );
+};
+
+export default TestLoginView;

@@ -1,0 +1,11 @@
+export const createFakeHaptics = () => {
+  const triggeredTypes = [];
+
+  return {
+    trigger: (type) => {
+      triggeredTypes.push(type);
+    },
+
+    getTriggeredTypes: () => [...triggeredTypes],
+  };
+};
