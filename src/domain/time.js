@@ -11,3 +11,9 @@ export const parseIsoTime = (isoTime) => {
   const time = Date.parse(isoTime);
   return Number.isNaN(time) ? null : truncateToSecond(time);
 };
+
+/** Formats a time without fractional seconds, which Swift's ISO 8601 decoder rejects. */
+export const formatIsoTime = (time) =>
+  Number.isFinite(time)
+    ? new Date(time).toISOString().replace(/\.\d+Z$/, "Z")
+    : null;

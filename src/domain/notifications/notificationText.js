@@ -1,0 +1,73 @@
+import { getAccountUsages, getPrimaryLimit } from "../accountUsage";
+import {
+  getAccountTitle,
+  METERED_PRODUCTS,
+  PROVIDER_NAMES,
+} from "../providers";
+import { getRecommendation } from "../recommendation";
+import { formatClockTime, formatWeekday } from "../timeText";
+import { WINDOW_ADJECTIVES, WINDOW_TITLES } from "../windows";
+
+const getLimitTitle = ({ provider }, window) =>
+  [WINDOW_TITLES[window], METERED_PRODUCTS[provider], "limit"]
+    .filter(Boolean)
+    .join(" ");
+
+const describeRefill = (usage, window, uses24HourClock) => {
+  const refillText = `${getAccountTitle(usage)} has its ${WINDOW_ADJECTIVES[window]} limit back`;
+  if (window === "weekly" || !usage.isWeekExhausted) {
+    return `${refillText}.`;
+  }
+  const { resetsAt } = usage.limits.weekly;
+  const resetText =
+    resetsAt === null
+      ? ""
+      : ` until ${formatWeekday(resetsAt)} ${formatClockTime(resetsAt, uses24HourClock)}`;
+  return `${refillText}, but the weekly limit is used up${resetText}.`;
+};
+
+const describeLowQuota = (usage, window, usages) => {
+  const { left } = usage.limits[window];
+  const lowText = `${getAccountTitle(usage)} is at ${left}%.`;
+  const recommendation = getRecommendation(
+    usages.filter(({ id }) => id !== usage.id),
+  );
+  if (recommendation.kind !== "available") {
+    return lowText;
+  }
+  const otherUsage = recommendation.usage;
+  return `${lowText} ${getAccountTitle(otherUsage)} has ${getPrimaryLimit(otherUsage).left}% left.`;
+};
+
+const getLoginText = (usage, predicate) => ({
+  title: `${PROVIDER_NAMES[usage.provider]} login ${predicate}`,
+  body: `Sign in to ${getAccountTitle(usage)} again to keep seeing its limits.`,
+});
+
+/** Returns { title, body }, for the values that will hold at the notification's fireAt. */
+export const getNotificationText = (
+  { kind, accountId, window, fireAt },
+  state,
+  uses24HourClock,
+) => {
+  const usages = getAccountUsages(state, fireAt);
+  const usage = usages.find(({ id }) => id === accountId);
+  switch (kind) {
+    case "refill":
+      return {
+        title: `${getLimitTitle(usage, window)} refilled`,
+        body: describeRefill(usage, window, uses24HourClock),
+      };
+    case "low_quota":
+      return {
+        title: `${getLimitTitle(usage, window)} running low`,
+        body: describeLowQuota(usage, window, usages),
+      };
+    case "login_warn5":
+      return getLoginText(usage, "expires in about 5 days");
+    case "login_warn1":
+      return getLoginText(usage, "expires in about 1 day");
+    default:
+      return getLoginText(usage, "expired");
+  }
+};

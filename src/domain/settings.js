@@ -1,0 +1,9 @@
+// Notifications start off, because the first toggle-on requests the permission.
+export const DEFAULT_SETTINGS = {
+  refillNotify: false,
+  lowQuotaNotify: false,
+  loginNotify: false,
+  quietHold: false,
+  gaugeDefaultAccountId: null,
+  isNotificationOfferDismissed: false,
+};
