@@ -1,0 +1,63 @@
+import {
+  emitNativeEvent,
+  flushPromises,
+  installNativeModuleMocks,
+} from "@test/native/nativeModuleMocks";
+
+const FOREGROUND_EVENT = "app.notifee.notification-event";
+const BACKGROUND_EVENT = "app.notifee.notification-event-background";
+const DETAIL = { notification: { id: "n1", data: { accountId: "a1" } } };
+
+const createEmitter = (platformName = "ios", initialNotification = null) => {
+  const native = installNativeModuleMocks(platformName).NotifeeApiModule;
+  native.getInitialNotification.mockResolvedValue(initialNotification);
+  return require("./pressEmitter").createPressEmitter();
+};
+
+const emitNotifeeEvent = (eventName, typeName) => {
+  const { EventType } = require("@notifee/react-native");
+  emitNativeEvent(eventName, { type: EventType[typeName], detail: DETAIL });
+};
+
+const recordPresses = (emitter) => {
+  const accountIds = [];
+  emitter.subscribe((accountId) => accountIds.push(accountId));
+  return accountIds;
+};
+
+test.each([FOREGROUND_EVENT, BACKGROUND_EVENT])(
+  "a press in %s reports its account",
+  (eventName) => {
+    const accountIds = recordPresses(createEmitter());
+
+    emitNotifeeEvent(eventName, "PRESS");
+
+    expect(accountIds).toEqual(["a1"]);
+  },
+);
+
+test("a delivery is not a press", () => {
+  const accountIds = recordPresses(createEmitter());
+
+  emitNotifeeEvent(FOREGROUND_EVENT, "DELIVERED");
+
+  expect(accountIds).toEqual([]);
+});
+
+test("a press without a subscriber reaches the next subscriber only", () => {
+  const emitter = createEmitter();
+  const unsubscribe = emitter.subscribe(() => {});
+  unsubscribe();
+
+  emitNotifeeEvent(BACKGROUND_EVENT, "PRESS");
+
+  expect(recordPresses(emitter)).toEqual(["a1"]);
+  expect(recordPresses(emitter)).toEqual([]);
+});
+
+test("reports the press that launched a terminated Android app", async () => {
+  const emitter = createEmitter("android", DETAIL);
+  await flushPromises();
+
+  expect(recordPresses(emitter)).toEqual(["a1"]);
+});

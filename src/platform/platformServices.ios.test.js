@@ -1,0 +1,130 @@
+import {
+  emitNativeEvent,
+  flushPromises,
+  installNativeModuleMocks,
+} from "@test/native/nativeModuleMocks";
+
+const ACCOUNT_URL = "leeway://account/a1";
+
+let nativeModule;
+let services;
+
+beforeEach(() => {
+  nativeModule = installNativeModuleMocks().LeewayModule;
+  services = require("./platformServices.ios").createPlatformServices();
+});
+
+const emitSyncRequest = () => {
+  emitNativeEvent("syncRequested", { requestId: "r1", source: "watch" });
+  return flushPromises();
+};
+
+const emitUrlEvent = () => {
+  const { Linking } = require("react-native");
+  const [, handler] = Linking.addEventListener.mock.lastCall;
+  return handler({ url: ACCOUNT_URL });
+};
+
+test("publishes the snapshot as JSON", async () => {
+  await services.widgetBridge.publishSnapshot({ schemaVersion: 1 });
+
+  expect(nativeModule.publishSnapshot).toHaveBeenCalledWith(
+    '{"schemaVersion":1}',
+  );
+});
+
+test("passes the source of a sync request to the listener", async () => {
+  const listener = jest.fn().mockResolvedValue(true);
+  services.syncRequestEmitter.subscribe(listener);
+
+  await emitSyncRequest();
+
+  expect(listener).toHaveBeenCalledWith({ source: "watch" });
+});
+
+test("a sync request stays incomplete while the listener runs", async () => {
+  services.syncRequestEmitter.subscribe(() => new Promise(() => {}));
+
+  await emitSyncRequest();
+
+  expect(nativeModule.completeSync).not.toHaveBeenCalled();
+});
+
+test.each([true, false])(
+  "a sync request completes with the listener's result, %s",
+  async (succeeded) => {
+    services.syncRequestEmitter.subscribe(async () => succeeded);
+
+    await emitSyncRequest();
+
+    expect(nativeModule.completeSync.mock.calls).toEqual([["r1", succeeded]]);
+  },
+);
+
+test("a sync request fails when the listener rejects", async () => {
+  services.syncRequestEmitter.subscribe(() =>
+    Promise.reject(new Error("Sync failed")),
+  );
+
+  await emitSyncRequest();
+
+  expect(nativeModule.completeSync.mock.calls).toEqual([["r1", false]]);
+});
+
+test("background time lasts until the operation has finished", async () => {
+  const endCountDuringOperation =
+    await services.syncRequestEmitter.runWithBackgroundTime(async () => {
+      await flushPromises();
+      return nativeModule.endBackgroundTask.mock.calls.length;
+    });
+
+  expect(endCountDuringOperation).toBe(0);
+  expect(nativeModule.endBackgroundTask).toHaveBeenCalledTimes(1);
+});
+
+test("background time ends when the operation rejects", async () => {
+  nativeModule.beginBackgroundTask.mockResolvedValue(42);
+
+  const result = services.syncRequestEmitter.runWithBackgroundTime(() =>
+    Promise.reject(new Error("Sync failed")),
+  );
+
+  await expect(result).rejects.toThrow("Sync failed");
+  expect(nativeModule.endBackgroundTask).toHaveBeenCalledWith(42);
+});
+
+test("the initial URL is the pending native one", async () => {
+  nativeModule.consumePendingUrl.mockResolvedValueOnce(ACCOUNT_URL);
+
+  expect(await services.deepLinks.getInitialUrl()).toBe(ACCOUNT_URL);
+});
+
+test("a URL that opens the running app reaches the subscriber", async () => {
+  const listener = jest.fn();
+  services.deepLinks.subscribe(listener);
+  nativeModule.consumePendingUrl.mockResolvedValueOnce(ACCOUNT_URL);
+
+  await emitUrlEvent();
+
+  expect(listener).toHaveBeenCalledWith(ACCOUNT_URL);
+});
+
+test("a delivered URL is not the initial URL of the next navigator", async () => {
+  services.deepLinks.subscribe(() => {});
+  nativeModule.consumePendingUrl.mockResolvedValueOnce(ACCOUNT_URL);
+
+  await emitUrlEvent();
+
+  expect(await services.deepLinks.getInitialUrl()).toBeNull();
+});
+
+test("a URL that was read as the initial one is not delivered again", async () => {
+  const listener = jest.fn();
+  services.deepLinks.subscribe(listener);
+  nativeModule.consumePendingUrl.mockResolvedValueOnce(ACCOUNT_URL);
+  await services.deepLinks.getInitialUrl();
+
+  await emitUrlEvent();
+
+  expect(listener).not.toHaveBeenCalled();
+});
