@@ -1,0 +1,40 @@
+import isEqual from "fast-deep-equal";
+import { useEffect, useState } from "react";
+import { truncateToSecond } from "@domain/time";
+import { selectAccounts } from "@redux/selectors";
+
+const POLL_INTERVAL_MS = 100;
+
+const readDeviceStatus = (device) => {
+  const { clock, notifier, widgetBridge } = device.getServices();
+  const { fixedTime, isOnline, uses24HourClock, notifications } =
+    device.getState();
+  return {
+    now: truncateToSecond(clock.getTime()),
+    isClockFixed: fixedTime !== null,
+    isOnline,
+    uses24HourClock,
+    notificationPermission: notifications.permission,
+    scheduledNotifications: notifier.getScheduled(),
+    deliveredNotifications: notifier.getDelivered(),
+    widgetSnapshot: widgetBridge.getSnapshot(),
+    accounts: selectAccounts(device.getStore().getState()),
+  };
+};
+
+/** Polls the simulated phone, so that the fakes need no change events. */
+export const useDeviceStatus = (device) => {
+  const [status, setStatus] = useState(() => readDeviceStatus(device));
+
+  useEffect(() => {
+    const timer = setInterval(() => {
+      const nextStatus = readDeviceStatus(device);
+      if (!isEqual(status, nextStatus)) {
+        setStatus(nextStatus);
+      }
+    }, POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [device, status]);
+
+  return status;
+};
