@@ -3,7 +3,8 @@ import { useEffect, useState } from "react";
 import { truncateToSecond } from "@domain/time";
 import { selectAccounts } from "@redux/selectors";
 
-const POLL_INTERVAL_MS = 100;
+// One frame, so that the panel is current when a devControls method resolves.
+const POLL_INTERVAL_MS = 16;
 
 const readDeviceStatus = (device) => {
   const { clock, notifier, widgetBridge } = device.getServices();

@@ -33,6 +33,21 @@ const ControlPanel = ({ device, devControls, verticalMargin }) => {
     >
       <View style={styles.column}>
         <LockScreen status={status} />
+        <PanelSection title="Scenario" detail="Replaces all data">
+          <ButtonGroup
+            buttons={SCENARIO_NAMES.map((name) => ({
+              label: name,
+              onPress: () => devControls.loadNamedScenario(name),
+            }))}
+          />
+        </PanelSection>
+        <ClockSection status={status} devControls={devControls} />
+        <SystemSection status={status} devControls={devControls} />
+      </View>
+      <View style={styles.column}>
+        {status.accounts.length > 0 && (
+          <ResponseSection status={status} devControls={devControls} />
+        )}
         <NotificationSection
           title="Delivered notifications"
           notifications={status.deliveredNotifications.toReversed()}
@@ -44,21 +59,6 @@ const ControlPanel = ({ device, devControls, verticalMargin }) => {
           notifications={status.scheduledNotifications}
           uses24HourClock={status.uses24HourClock}
         />
-      </View>
-      <View style={styles.column}>
-        <PanelSection title="Scenario" detail="Replaces all data">
-          <ButtonGroup
-            buttons={SCENARIO_NAMES.map((name) => ({
-              label: name,
-              onPress: () => devControls.loadNamedScenario(name),
-            }))}
-          />
-        </PanelSection>
-        <ClockSection status={status} devControls={devControls} />
-        <SystemSection status={status} devControls={devControls} />
-        {status.accounts.length > 0 && (
-          <ResponseSection status={status} devControls={devControls} />
-        )}
       </View>
     </ScrollView>
   );

@@ -1,3 +1,4 @@
+import moment from "moment";
 import { buildAcceptanceScenario } from "./acceptance";
 import { buildAllStatusesScenario } from "./allStatuses";
 import { buildMaxAccountsScenario } from "./maxAccounts";
@@ -20,5 +21,6 @@ export const buildScenario = (name, now = null) => {
       `Unknown scenario: expected one of ${SCENARIO_NAMES.join(", ")}, received ${name}`,
     );
   }
-  return { ...SCENARIO_BUILDERS[name](now ?? Date.now()), now };
+  const baseTime = now ?? moment().startOf("minute").valueOf();
+  return { ...SCENARIO_BUILDERS[name](baseTime), now };
 };

@@ -75,7 +75,7 @@ const TestLoginPage = ({ isLoading, onSignIn, onLoadSlowly, onFailLoad }) => {
           </Text>
           <Text style={[styles.body, { color: palette.secondaryText }]}>
             On a phone, the provider's own page appears here. This one needs no
-            password and contacts no one.
+            password.
           </Text>
           <PageButton
             isPrimary
