@@ -67,8 +67,8 @@ export const buildAllStatusesScenario = (now) => {
     provider: "chatgpt",
     name: "Side project",
     usage: {
-      five: buildLimit(null),
-      week: buildLimit(null),
+      failure: "unavailable",
+      errorCode: "no_limits",
       planName: "Go",
       extraLimits: [
         {

@@ -19,7 +19,8 @@ const addScenarioAccount = async ({ store, services }, account) => {
     source.setUsage(name, usage);
   }
 
-  const login = { ...buildTestLogin(), loginExpiresAt };
+  // With an identity of its own, "Test user A" is a different user of this account.
+  const login = { ...buildTestLogin(`scenario:${name}`), loginExpiresAt };
   const accountId = await store.dispatch(addAccount({ provider, name, login }));
   if (account.historyProfile) {
     const samples = generateHistory(

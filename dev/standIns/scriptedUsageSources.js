@@ -1,12 +1,10 @@
+import { parseLoginLink } from "@api/claude/claudeLogin";
+import { CHATGPT, CLAUDE, GEMINI } from "@api/endpoints";
 import { createTestLoginCapture, detectTestLogin } from "./testLogins";
 import { createUsageScripts } from "./usageScripts";
 
 // TestLoginView only reports these URLs; nothing loads them.
-const LOGIN_URLS = {
-  claude: "https://claude.ai/login",
-  chatgpt: "https://chatgpt.com/auth/login",
-  gemini: "https://accounts.google.com/ServiceLogin",
-};
+const ENDPOINTS = { claude: CLAUDE, chatgpt: CHATGPT, gemini: GEMINI };
 
 const TIMEOUT_RESULT = { failure: "network", errorCode: "timeout" };
 
@@ -26,8 +24,8 @@ const createScriptedUsageSource = (provider, deviceState, clock) => {
   let captureResult = null;
 
   return {
-    loginUrl: LOGIN_URLS[provider],
-    cookieUrl: LOGIN_URLS[provider],
+    loginUrl: ENDPOINTS[provider].loginUrl,
+    cookieUrl: ENDPOINTS[provider].origin,
     detectLogin: detectTestLogin,
     captureCredential: async (request) => {
       const result = captureResult ?? captureTestLogin;
@@ -66,7 +64,10 @@ const createScriptedUsageSource = (provider, deviceState, clock) => {
 };
 
 export const createScriptedUsageSources = (deviceState, clock) => ({
-  claude: createScriptedUsageSource("claude", deviceState, clock),
+  claude: {
+    ...createScriptedUsageSource("claude", deviceState, clock),
+    parseLoginLink,
+  },
   chatgpt: createScriptedUsageSource("chatgpt", deviceState, clock),
   gemini: createScriptedUsageSource("gemini", deviceState, clock),
 });
