@@ -1,0 +1,3 @@
+require("@babel/register");
+
+require("./probe").runProbe();
