@@ -1,12 +1,14 @@
-const accentColors = {
+const commonColors = {
   accent: "#BBDEF0",
   accentText: "#121212",
   accentSecondaryText: "#35505F",
   accentBorder: "#9CC4D9",
+  switchOnTrack: "#1B76B0",
+  switchThumb: "#FFFFFF",
 };
 
 export const lightColors = {
-  ...accentColors,
+  ...commonColors,
   background: "#F3F6F9",
   surface: "#FFFFFF",
   raisedSurface: "#FFFFFF",
@@ -17,7 +19,7 @@ export const lightColors = {
   secondaryText: "#5C7080",
   trackText: "#4E6170",
   inverseText: "#FFFFFF",
-  switchThumb: "#FFFFFF",
+  switchTrack: "#CFD8DF",
   dimmed: "#8394A1",
   normal: "#1B76B0",
   low: "#D67A00",
@@ -26,6 +28,7 @@ export const lightColors = {
   critical: "#C42536",
   criticalTint: "#FCE8EA",
   success: "#1B7F3B",
+  successTint: "#E7F7EC",
   claude: "#B8502A",
   claudeTint: "#FBEAE2",
   chatgpt: "#0B7A5E",
@@ -35,7 +38,7 @@ export const lightColors = {
 };
 
 export const darkColors = {
-  ...accentColors,
+  ...commonColors,
   background: "#0B0D10",
   surface: "#171A1F",
   raisedSurface: "#454E5A",
@@ -46,7 +49,7 @@ export const darkColors = {
   secondaryText: "#96A5B3",
   trackText: "#A9B6C2",
   inverseText: "#121212",
-  switchThumb: "#FFFFFF",
+  switchTrack: "#454E5A",
   dimmed: "#96A5B3",
   normal: "#7CC4EC",
   low: "#F5B04D",
@@ -55,6 +58,7 @@ export const darkColors = {
   critical: "#FF7B85",
   criticalTint: "#3B1D21",
   success: "#5BD08A",
+  successTint: "#142B1E",
   claude: "#F0A080",
   claudeTint: "#38241C",
   chatgpt: "#5FD3B0",
@@ -72,4 +76,13 @@ export const LEVEL_TEXT_COLORS = {
   normal: "secondaryText",
   low: "lowText",
   critical: "critical",
+};
+
+/** Color names for badges and notices. */
+export const TONE_COLORS = {
+  neutral: { background: "track", foreground: "trackText" },
+  inverse: { background: "text", foreground: "inverseText" },
+  success: { background: "successTint", foreground: "success" },
+  warning: { background: "lowTint", foreground: "lowText" },
+  critical: { background: "criticalTint", foreground: "critical" },
 };

@@ -80,3 +80,10 @@ export const getPrimaryLimit = (usage) => usage.limits[usage.primaryWindow];
 /** A meter is grey when its value is not current, or cannot be used before the weekly reset. */
 export const isMeterDimmed = ({ isDimmed, isWeekExhausted }, window) =>
   isDimmed || (window === "five_hour" && isWeekExhausted);
+
+/** Returns what a gauge or bar shows for `window`. `left` is null without such a limit. */
+export const getMeter = (usage, window) => ({
+  left: usage.limits[window]?.left ?? null,
+  level: usage.limits[window]?.level ?? null,
+  isDimmed: isMeterDimmed(usage, window),
+});

@@ -11,3 +11,13 @@ export const METERED_PRODUCTS = { chatgpt: "Codex" };
 
 export const getAccountTitle = ({ provider, name }) =>
   `${PROVIDER_NAMES[provider]} ${name}`;
+
+/** What to expect on each provider's login page. */
+export const LOGIN_HINTS = {
+  claude:
+    "Continue with your email. If Claude emails you a link, copy it and paste it in Leeway.",
+  chatgpt:
+    "Leeway shows Codex limits; chat messages aren't counted. Sign in with your email, not with Google.",
+  gemini:
+    "Passkeys don't work here: choose “Try another way”. This login covers your whole Google account.",
+};

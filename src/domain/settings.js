@@ -7,3 +7,9 @@ export const DEFAULT_SETTINGS = {
   gaugeDefaultAccountId: null,
   isNotificationOfferDismissed: false,
 };
+
+export const shouldOfferNotifications = ({
+  isNotificationOfferDismissed,
+  refillNotify,
+  loginNotify,
+}) => !isNotificationOfferDismissed && !refillNotify && !loginNotify;

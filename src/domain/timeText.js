@@ -62,3 +62,21 @@ const formatDay = (time, now) => {
 /** "Today 10:53 AM", "Tue 9:41 AM", "Jan 15, 16:00". */
 export const formatDayAndTime = (time, { now, uses24HourClock }) =>
   `${formatDay(time, now)} ${formatClockTime(time, uses24HourClock)}`;
+
+const UNIT_NAMES = { d: "day", h: "hour", m: "minute" };
+
+/** Turns "1h 12m" into "1 hour 12 minutes", because screen readers say "12 meters". */
+export const spellOutUnits = (text) =>
+  text.replace(
+    /\b(\d+)([dhm])\b/g,
+    (_match, count, unit) =>
+      `${count} ${UNIT_NAMES[unit]}${count === "1" ? "" : "s"}`,
+  );
+
+/** Formats a future time for the end of a sentence: "at 15:00", "Tue at 9:41 AM". */
+export const formatUpcomingTime = (time, { now, uses24HourClock }) => {
+  const clockText = `at ${formatClockTime(time, uses24HourClock)}`;
+  return getDayOffset(time, now) === 0
+    ? clockText
+    : `${formatWeekday(time)} ${clockText}`;
+};

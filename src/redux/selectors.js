@@ -16,6 +16,9 @@ export const selectIsSyncing = (state, accountId) =>
 
 export const selectSettings = (state) => state.settings;
 
+export const selectIsPermissionDenied = (state) =>
+  state.session.notificationPermission === "denied";
+
 /** In display order. */
 export const selectAccounts = createSelector(
   [(state) => state.accounts],

@@ -15,7 +15,7 @@ import { runWithCredentialLock } from "./fetchThunks";
 import { flushChanges } from "./flushChanges";
 import { checkDifferentUser } from "./loginConflictThunks";
 import { saveState } from "./stateThunks";
-import { syncAccounts } from "./syncThunks";
+import { syncAccount } from "./syncThunks";
 
 // `login` is a captureCredential result. It holds a secret, so these are plain thunks:
 // createAsyncThunk would copy it into its actions.
@@ -75,11 +75,14 @@ export const addAccount =
         }
       }),
     );
-    await dispatch(syncAccounts({ isUserRequested: true, accountIds: [id] }));
+    await dispatch(syncAccount(id));
     return id;
   };
 
-/** Replaces an account's login and syncs it. A different user starts without the old usage. */
+/**
+ * Replaces an account's login, syncs it and resolves to its id.
+ * A different user starts without the previous user's usage.
+ */
 export const renewLogin =
   ({ accountId, login }) =>
   async (
@@ -112,9 +115,8 @@ export const renewLogin =
       }),
     );
     await dispatch(flushChanges());
-    await dispatch(
-      syncAccounts({ isUserRequested: true, accountIds: [accountId] }),
-    );
+    await dispatch(syncAccount(accountId));
+    return accountId;
   };
 
 export const renameAccount =

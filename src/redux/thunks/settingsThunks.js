@@ -1,4 +1,3 @@
-import { permissionRead } from "../slices/sessionSlice";
 import { settingsChanged } from "../slices/settingsSlice";
 import { flushChanges } from "./flushChanges";
 
@@ -20,11 +19,7 @@ export const enableNotifications =
     dispatch(
       settingsChanged({ ...changes, isNotificationOfferDismissed: true }),
     );
-    try {
-      const permission = await notifier.requestPermission();
-      dispatch(permissionRead(permission));
-      return permission;
-    } finally {
-      await dispatch(flushChanges());
-    }
+    // The flush reads the resulting permission, also if the request fails.
+    await Promise.allSettled([notifier.requestPermission()]);
+    await dispatch(flushChanges());
   };

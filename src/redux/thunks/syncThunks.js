@@ -40,3 +40,7 @@ export const syncAccounts =
       }
       return dispatch(flushChanges());
     });
+
+/** Syncs one account at the user's request. */
+export const syncAccount = (accountId) =>
+  syncAccounts({ isUserRequested: true, accountIds: [accountId] });

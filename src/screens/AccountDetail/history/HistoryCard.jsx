@@ -1,0 +1,100 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@assets/layout";
+import Card from "@components/Card";
+import SegmentedControl from "@components/SegmentedControl";
+import { listLimits } from "@domain/accountUsage";
+import { getCurrentSeries, getPastSeries } from "@domain/historySeries";
+import { HOUR_MS } from "@domain/time";
+import { WINDOW_TITLES } from "@domain/windows";
+import { useClockSelector } from "@hooks/useClockSelector";
+import ChartPlaceholder from "./ChartPlaceholder";
+import HistoryChart from "./HistoryChart";
+import { useHistory } from "./useHistory";
+
+const RANGE_OPTIONS = [
+  { value: "current", title: "Current" },
+  ...[7, 30, 90].map((dayCount) => ({
+    value: dayCount,
+    title: `${dayCount}d`,
+    accessibilityLabel: `${dayCount} days`,
+  })),
+];
+
+const getPlaceholderReason = (historyStatus, series) => {
+  if (historyStatus !== "loaded") {
+    return historyStatus;
+  }
+  if (!series) {
+    return "not_running";
+  }
+  return series.points.length < 2 ? "empty" : null;
+};
+
+/** `usage` must have at least one limit. */
+const HistoryCard = ({ usage }) => {
+  const { status, samples } = useHistory(usage.id);
+  const [selectedWindow, setSelectedWindow] = useState("weekly");
+  const [range, setRange] = useState("current");
+  // Whole hours keep a clock tick from drawing the chart again.
+  const endTime = useClockSelector(
+    ({ now }) => Math.ceil(now / HOUR_MS) * HOUR_MS,
+  );
+  const window = usage.limits[selectedWindow]
+    ? selectedWindow
+    : usage.primaryWindow;
+  const windowOptions = listLimits(usage).map((limit) => ({
+    value: limit.window,
+    title: WINDOW_TITLES[limit.window],
+  }));
+
+  const series = useMemo(
+    () =>
+      range === "current"
+        ? getCurrentSeries(samples, usage, window)
+        : getPastSeries(samples, window, range, endTime),
+    [samples, usage, window, range, endTime],
+  );
+  const placeholderReason = getPlaceholderReason(status, series);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.controls}>
+        <SegmentedControl
+          label="Limit"
+          options={windowOptions}
+          value={window}
+          onChange={setSelectedWindow}
+        />
+        <SegmentedControl
+          label="Period"
+          options={RANGE_OPTIONS}
+          value={range}
+          onChange={setRange}
+        />
+      </View>
+      {placeholderReason ? (
+        <ChartPlaceholder reason={placeholderReason} />
+      ) : (
+        <HistoryChart series={series} window={window} />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.xs,
+    paddingHorizontal: 14,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  controls: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    marginHorizontal: -spacing.xs,
+  },
+});
+
+export default HistoryCard;

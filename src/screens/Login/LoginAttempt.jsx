@@ -1,0 +1,120 @@
+import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
+import { useState } from "react";
+import RoundButton from "@components/RoundButton";
+import Screen from "@components/Screen";
+import StackHeader from "@components/StackHeader";
+import { PROVIDER_NAMES } from "@domain/providers";
+import { useCloseOnBack } from "@hooks/useCloseOnBack";
+import { useServices } from "@hooks/useServices";
+import { getUrlHost } from "@utils/url";
+import HelpSheet from "./HelpSheet";
+import LoginFooter from "./LoginFooter";
+import LoginPage from "./LoginPage";
+import PasteLinkSheet from "./PasteLinkSheet";
+import StepSheet from "./StepSheet";
+import { useLoginCapture } from "./useLoginCapture";
+
+const STEPS_WITH_SHEET = ["organizations", "duplicate", "different_user"];
+
+const LoginAttempt = ({ target, onSaved, onRestart }) => {
+  const { provider } = target;
+  const source = useServices().usageSources[provider];
+  const [url, setUrl] = useState(source.loginUrl);
+  const [currentUrl, setCurrentUrl] = useState(source.loginUrl);
+  const [sheetName, setSheetName] = useState(null);
+  const { step, updateSession, captureLogin, saveLogin, showFailure } =
+    useLoginCapture(target, onSaved);
+  const hasStepSheet = STEPS_WITH_SHEET.includes(step.name);
+
+  const closeSheet = () => {
+    setSheetName(null);
+    if (hasStepSheet) {
+      showFailure("dismissed");
+    }
+  };
+  useCloseOnBack(hasStepSheet || sheetName !== null, closeSheet);
+
+  const handleCookiesRead = (session) => {
+    updateSession(session);
+    const detection = source.detectLogin(session);
+    if (detection.state === "redirect") {
+      setUrl(detection.url);
+    } else if (detection.state === "ready" && step.name === "browsing") {
+      captureLogin();
+    }
+  };
+
+  const openLink = (linkUrl) => {
+    setUrl(linkUrl);
+    closeSheet();
+  };
+
+  const renderSheet = () => {
+    if (hasStepSheet) {
+      return (
+        <StepSheet
+          step={step}
+          onSelectOrganization={(organizationId) =>
+            captureLogin({ organizationId })
+          }
+          onReplaceUser={saveLogin}
+          onRestart={onRestart}
+          onClose={closeSheet}
+        />
+      );
+    }
+    if (sheetName === "link") {
+      return (
+        <PasteLinkSheet
+          parseLink={source.parseLoginLink}
+          onOpenLink={openLink}
+          onClose={closeSheet}
+        />
+      );
+    }
+    return (
+      sheetName === "help" && (
+        <HelpSheet
+          provider={provider}
+          onRestart={onRestart}
+          onClose={closeSheet}
+        />
+      )
+    );
+  };
+
+  return (
+    <Screen sheet={renderSheet()}>
+      <StackHeader
+        title={`Sign in to ${PROVIDER_NAMES[provider]}`}
+        subtitle={getUrlHost(currentUrl)}
+        isModal
+        action={
+          <RoundButton
+            icon={CircleQuestionMark}
+            label="Help"
+            onPress={() => setSheetName("help")}
+          />
+        }
+      />
+      <LoginPage
+        provider={provider}
+        url={url}
+        cookieUrl={source.cookieUrl}
+        stepName={step.name}
+        onUrlChange={setCurrentUrl}
+        onCookiesRead={handleCookiesRead}
+        onRestart={onRestart}
+      />
+      <LoginFooter
+        provider={provider}
+        failureReason={step.reason}
+        onPasteLink={source.parseLoginLink && (() => setSheetName("link"))}
+        onRetry={() => captureLogin()}
+        onRestart={onRestart}
+      />
+    </Screen>
+  );
+};
+
+export default LoginAttempt;

@@ -1,0 +1,113 @@
+import { useNavigation } from "@react-navigation/native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { radii, spacing } from "@assets/layout";
+import AppIcon from "@components/AppIcon";
+import AppPressable from "@components/AppPressable";
+import AppText from "@components/AppText";
+import PercentText from "@components/PercentText";
+import { useColors } from "@hooks/useColors";
+import { useDeepSelector } from "@hooks/useDeepSelector";
+import { ROUTES } from "@navigation/routeNames";
+import { selectAccountUsages, selectClock } from "@redux/selectors";
+import { getBannerContent } from "./bannerContent";
+
+const RecommendationBanner = () => {
+  const colors = useColors();
+  const navigation = useNavigation();
+  const { accountId, title, detail, left, countdown, valueLabel, alternative } =
+    useDeepSelector((state) =>
+      getBannerContent(selectAccountUsages(state), selectClock(state)),
+    );
+  const openAccount = (id) =>
+    navigation.navigate(ROUTES.accountDetail, { accountId: id });
+
+  return (
+    <View
+      testID="recommendation-banner"
+      style={[styles.banner, { backgroundColor: colors.accent }]}
+    >
+      <AppPressable
+        disabled={!accountId}
+        onPress={() => openAccount(accountId)}
+        style={styles.recommendation}
+      >
+        <View style={styles.description}>
+          <AppText variant="captionStrong" color="accentSecondaryText">
+            Most room now
+          </AppText>
+          <AppText variant="banner" color="accentText" numberOfLines={2}>
+            {title}
+          </AppText>
+          {Boolean(detail) && (
+            <AppText variant="caption" color="accentSecondaryText">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {valueLabel && (
+          <View style={styles.value}>
+            {countdown ? (
+              <AppText
+                variant="title"
+                color="accentText"
+                allowFontScaling={false}
+              >
+                {countdown}
+              </AppText>
+            ) : (
+              <PercentText
+                left={left}
+                size={44}
+                color="accentText"
+                signColor="accentSecondaryText"
+              />
+            )}
+            <AppText variant="footnote" color="accentSecondaryText">
+              {valueLabel}
+            </AppText>
+          </View>
+        )}
+      </AppPressable>
+      {alternative && (
+        <AppPressable
+          onPress={() => openAccount(alternative.accountId)}
+          style={[styles.alternative, { borderColor: colors.accentBorder }]}
+        >
+          <AppText
+            variant="captionStrong"
+            color="accentText"
+            style={styles.alternativeText}
+          >
+            {alternative.text}
+          </AppText>
+          <AppIcon icon={ChevronRight} size={18} color="accentSecondaryText" />
+        </AppPressable>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: 18, borderRadius: radii.banner },
+  recommendation: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    paddingVertical: 13,
+  },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: "55%", gap: 2 },
+  value: { alignItems: "flex-end" },
+  alternative: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+  },
+  alternativeText: { flex: 1 },
+});
+
+export default memo(RecommendationBanner);

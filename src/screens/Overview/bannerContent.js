@@ -1,0 +1,67 @@
+import { getPrimaryLimit } from "@domain/accountUsage";
+import {
+  getAccountTitle,
+  METERED_PRODUCTS,
+  PROVIDER_NAMES,
+} from "@domain/providers";
+import { getRecommendation } from "@domain/recommendation";
+import {
+  formatAge,
+  formatDuration,
+  formatUpcomingTime,
+} from "@domain/timeText";
+import { describeLowLimit, joinParts } from "@domain/usageText";
+import { WINDOW_TITLES } from "@domain/windows";
+
+const describeWeek = ({ primaryWindow, limits }) =>
+  primaryWindow === "five_hour" && limits.weekly
+    ? `${limits.weekly.left}% left this week`
+    : null;
+
+const getAvailableContent = ({ usage, lowLimit, alternative }, now) => ({
+  accountId: usage.id,
+  title: joinParts(PROVIDER_NAMES[usage.provider], usage.name),
+  detail: joinParts(
+    METERED_PRODUCTS[usage.provider],
+    lowLimit && describeLowLimit(lowLimit),
+    !lowLimit && !usage.showsAge && describeWeek(usage),
+    usage.showsAge && `as of ${formatAge(now - usage.fetchedAt)}`,
+  ),
+  left: getPrimaryLimit(usage).left,
+  valueLabel: `${WINDOW_TITLES[usage.primaryWindow]} left`,
+  alternative: alternative && {
+    accountId: alternative.id,
+    text: `Or use ${getAccountTitle(alternative)}, with ${getPrimaryLimit(alternative).left}% left`,
+  },
+});
+
+const getExhaustedContent = ({ usage, availableAt }, clock) => {
+  const content = { accountId: usage.id, title: "All used up" };
+  if (availableAt === null) {
+    return { ...content, detail: "No refill time was reported" };
+  }
+  return {
+    ...content,
+    detail: `${getAccountTitle(usage)} is back ${formatUpcomingTime(availableAt, clock)}`,
+    countdown: formatDuration(availableAt - clock.now),
+    valueLabel: "to wait",
+  };
+};
+
+/** Returns the text of the "Most room now" banner. */
+export const getBannerContent = (usages, clock) => {
+  const recommendation = getRecommendation(usages);
+  switch (recommendation.kind) {
+    case "available":
+      return getAvailableContent(recommendation, clock.now);
+    case "exhausted":
+      return getExhaustedContent(recommendation, clock);
+    default:
+      return {
+        title: "No data",
+        detail: usages.some(({ status }) => status === "expired")
+          ? "Renew an expired login to see which AI to use"
+          : "No account has reported a limit yet",
+      };
+  }
+};
