@@ -106,6 +106,8 @@ module.exports = [
   },
   {
     files: ["dev/**", "test/**", "scripts/**", "*.config.js", ...TEST_FILES],
-    languageOptions: { globals: { ...globals.node, ...globals.browser } },
+    languageOptions: {
+      globals: { ...globals.node, ...globals.browser, ...globals.jest },
+    },
   },
 ];
