@@ -13,7 +13,7 @@ const PercentText = ({
   const hasValue = Number.isFinite(left);
   const sizeStyle = {
     fontSize: size,
-    lineHeight: size * 1.15,
+    marginVertical: -size / 16,
     letterSpacing: -size / 40,
   };
   return (

@@ -2,7 +2,9 @@ import { Animated, StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { useMeter } from "@hooks/useMeter";
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+// Animated adds `collapsable`, a View prop that is not an SVG attribute.
+const Arc = ({ collapsable, ...circleProps }) => <Circle {...circleProps} />;
+const AnimatedArc = Animated.createAnimatedComponent(Arc);
 
 /** A circular meter around `children`. */
 const Ring = ({
@@ -39,7 +41,7 @@ const Ring = ({
       >
         <Circle {...circleProps} stroke={trackColor} />
         {left > 0 && (
-          <AnimatedCircle
+          <AnimatedArc
             {...circleProps}
             stroke={fillColor}
             strokeLinecap="round"

@@ -25,7 +25,7 @@ const getAvailableContent = ({ usage, lowLimit, alternative }, now) => ({
     METERED_PRODUCTS[usage.provider],
     lowLimit && describeLowLimit(lowLimit),
     !lowLimit && !usage.showsAge && describeWeek(usage),
-    usage.showsAge && `as of ${formatAge(now - usage.fetchedAt)}`,
+    usage.showsAge && `As of ${formatAge(now - usage.fetchedAt)}`,
   ),
   left: getPrimaryLimit(usage).left,
   valueLabel: `${WINDOW_TITLES[usage.primaryWindow]} left`,

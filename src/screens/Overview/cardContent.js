@@ -1,5 +1,5 @@
 import { getMeter, getPrimaryLimit } from "@domain/accountUsage";
-import { getExpectedLeftPercent, listForecasts } from "@domain/forecast";
+import { getExpectedLeftPercent, getForecast } from "@domain/forecast";
 import { getAccountTitle, METERED_PRODUCTS } from "@domain/providers";
 import {
   formatAge,
@@ -74,12 +74,9 @@ const getStatusLine = (usage, age, isSyncing, now) => {
   return getLimitLine(usage, limit, now);
 };
 
-const describeRunOut = ({ window, runsOutAt }, now) => {
+const describeRunOut = ({ runsOutAt }, now) => {
   if (runsOutAt <= now) {
     return "May have run out";
-  }
-  if (window === "five_hour") {
-    return `May run out in ${formatDuration(runsOutAt - now)}`;
   }
   return `May run out ${getDayOffset(runsOutAt, now) === 0 ? "today" : formatWeekday(runsOutAt)}`;
 };
@@ -99,8 +96,8 @@ const getNote = (usage, now) => {
   if (exhaustedLimit && !usage.isWeekExhausted) {
     return { text: `${exhaustedLimit.label} used up`, level: "low" };
   }
-  const forecast = listForecasts(usage).find(({ kind }) => kind === "runs_out");
-  return forecast
+  const forecast = getForecast(usage, "weekly");
+  return forecast?.kind === "runs_out"
     ? { text: describeRunOut(forecast, now), level: "low" }
     : null;
 };
