@@ -57,7 +57,7 @@ export const createHttpClient = ({ adapter } = {}) => {
       signal?.removeEventListener("abort", abortOnTimeout);
     }
 
-    // Progress events are throttled, and are absent on some responses.
+    // Progress events are throttled, and Android's do not count a text body.
     if (response.data.length > MAX_RESPONSE_SIZE) {
       throw new ProviderError("unexpected_response");
     }

@@ -9,7 +9,7 @@ import { sendNodeRequest } from "@dev/probe/nodeAdapter";
 import { PROVIDERS } from "@domain/providers";
 import { findEndpoint } from "./documentedReads";
 import { parseLoginCookie } from "./loginCookies";
-import { buildValidResponse } from "./responses";
+import { buildValidResponse, serializeBody } from "./responses";
 
 const parseRequest = (provider, { method, url, headers }, body) => {
   const cookies = Object.fromEntries(
@@ -32,9 +32,7 @@ const writeResponse = (serverResponse, response) => {
     serverResponse.destroy();
   } else if (status !== 0) {
     serverResponse.writeHead(status, headers);
-    serverResponse.write(
-      typeof body === "string" ? body : JSON.stringify(body),
-    );
+    serverResponse.write(serializeBody(body));
     if (!response.isBodyHanging) {
       serverResponse.end();
     }

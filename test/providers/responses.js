@@ -7,6 +7,10 @@ export const DEFAULT_USAGE = {
 
 const convertToUnixSeconds = (isoTime) => isoTime && Date.parse(isoTime) / 1000;
 
+/** A string body is raw text; any other body is JSON. */
+export const serializeBody = (body) =>
+  typeof body === "string" ? body : JSON.stringify(body);
+
 export const buildJsonResponse = (body, status = 200) => ({
   status,
   headers: { "content-type": "application/json" },
@@ -136,3 +140,12 @@ export const buildValidResponse = ({ provider, endpoint, userId }) => {
       return buildUsageResponse(provider);
   }
 };
+
+/** Returns a 200 response as the session client passes it to a parser. */
+export const buildClientResponse = (body) => ({
+  status: 200,
+  headers: {},
+  body: serializeBody(body),
+  finalUrl: "http://127.0.0.1/",
+  receivedAt: Date.parse("2027-01-08T12:00:00Z"),
+});

@@ -18,8 +18,13 @@ import {
 import { SECOND_MS } from "@domain/time";
 
 const AUTH_CLAIM = "https://api.openai.com/auth";
+const MAX_HEADER_VALUE_LENGTH = 32 * 1024;
 
-const HeaderValueSchema = v.pipe(v.string(), v.regex(/^[!-~]+$/));
+const HeaderValueSchema = v.pipe(
+  v.string(),
+  v.maxLength(MAX_HEADER_VALUE_LENGTH),
+  v.regex(/^[!-~]+$/),
+);
 
 const WebSessionSchema = v.object({
   accessToken: HeaderValueSchema,

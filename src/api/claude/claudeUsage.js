@@ -32,8 +32,10 @@ const LimitSchema = v.object({
   ),
 });
 
+const CentsSchema = v.pipe(NumberSchema, v.minValue(0));
+
 const AmountSchema = v.pipe(
-  v.object({ amount_minor: NumberSchema }),
+  v.object({ amount_minor: CentsSchema }),
   v.transform((amount) => amount.amount_minor),
 );
 
@@ -53,8 +55,8 @@ const UsageSchema = v.object({
   extra_usage: fallBackToNull(
     v.object({
       is_enabled: v.literal(true),
-      monthly_limit: v.nullable(NumberSchema),
-      used_credits: NumberSchema,
+      monthly_limit: v.nullable(CentsSchema),
+      used_credits: CentsSchema,
     }),
   ),
 });

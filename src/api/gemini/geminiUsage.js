@@ -2,7 +2,6 @@ import * as v from "valibot";
 import { GEMINI } from "@api/endpoints";
 import { ProviderError } from "@api/failures";
 import {
-  NumberSchema,
   PositiveSecondsSchema,
   createListSchema,
   fallBackToNull,
@@ -55,8 +54,10 @@ const PayloadSchema = v.tuple([
   v.array(v.unknown()),
 ]);
 
+const NanosecondsSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1e9));
+
 const ResetSchema = v.pipe(
-  v.tuple([v.tuple([PositiveSecondsSchema, v.fallback(NumberSchema, 0)])]),
+  v.tuple([v.tuple([PositiveSecondsSchema, v.fallback(NanosecondsSchema, 0)])]),
   v.transform(
     ([[seconds, nanoseconds]]) =>
       seconds * SECOND_MS + Math.floor(nanoseconds / NANOSECONDS_PER_MS),
