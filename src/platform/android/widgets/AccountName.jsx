@@ -1,0 +1,40 @@
+import { FlexWidget } from "react-native-android-widget";
+import { PROVIDER_NAMES } from "@domain/providers";
+import { joinParts } from "@domain/usageText";
+import Icon from "./Icon";
+import Label from "./Label";
+import { FILL_WIDTH_STYLE, ROW_STYLE } from "./widgetLayout";
+
+const AccountName = ({ context, account, style }) => {
+  const { colors } = context;
+  const { provider, name, isNameShared } = account;
+  return (
+    <FlexWidget style={{ ...ROW_STYLE, ...style }}>
+      <FlexWidget
+        style={{ ...styles.tile, backgroundColor: colors[`${provider}Tint`] }}
+      >
+        <Icon name={provider} color={colors[provider]} size={12} />
+      </FlexWidget>
+      <FlexWidget style={styles.name}>
+        <Label
+          context={context}
+          variant="name"
+          text={joinParts(name, isNameShared && PROVIDER_NAMES[provider])}
+        />
+      </FlexWidget>
+    </FlexWidget>
+  );
+};
+
+export default AccountName;
+
+const styles = {
+  tile: {
+    width: 20,
+    height: 20,
+    borderRadius: 6,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  name: { ...FILL_WIDTH_STYLE, marginHorizontal: 7 },
+};
