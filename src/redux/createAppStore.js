@@ -12,10 +12,10 @@ import {
 /** What thunks share but Redux state must not hold: promises and credentials. Maps are by accountId. */
 const createRuntime = () => ({
   enqueueStorageTask: createSerialQueue(),
+  enqueueCredentialTask: createSerialQueue(),
   savedStateText: null,
   recordedSampleTimes: new Map(),
   activeFetches: new Map(),
-  lockedAccountIds: new Set(),
   unsavedCredentials: new Map(),
 });
 

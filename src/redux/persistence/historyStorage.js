@@ -1,17 +1,12 @@
 import * as v from "valibot";
+import { appendSample } from "@domain/history";
+import { parseDocument } from "./parseDocument";
 import { HISTORY_KEY_PREFIX } from "./recordKeys";
 
 const SCHEMA_VERSION = 1;
 
-const HistoryDocument = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({
-    schemaVersion: v.number(),
-    // isValidRow checks the rows, so that one damaged row does not discard the others.
-    rows: v.optional(v.custom(Array.isArray), []),
-  }),
-);
+// isValidRow checks the rows, so that one damaged row does not discard the others.
+const HistoryRecords = v.object({ rows: v.custom(Array.isArray) });
 
 // A row is [fetchedAt, fiveLeft, fiveResetsAt, weekLeft, weekResetsAt].
 const ROW_LENGTH = 5;
@@ -45,19 +40,31 @@ const decodeRow = ([
   weekly: decodeLimit(weekLeft, weekResetsAt),
 });
 
-/** Resolves to the account's samples. Rejects for a newer format, so that it is not overwritten. */
-export const readHistory = async (keyValueStore, accountId) => {
+/** Resolves to { samples }, or to { failure } with "invalid" or "newer_version". */
+const readDocument = async (keyValueStore, accountId) => {
   const text = await keyValueStore.getItem(HISTORY_KEY_PREFIX + accountId);
-  const { success, output: document } = v.safeParse(HistoryDocument, text);
-  if (!success) {
-    return [];
+  if (text === null) {
+    return { samples: [] };
   }
-  if (document.schemaVersion > SCHEMA_VERSION) {
+  const { records, failure } = parseDocument(
+    text,
+    SCHEMA_VERSION,
+    HistoryRecords,
+  );
+  return failure
+    ? { failure }
+    : { samples: records.rows.filter(isValidRow).map(decodeRow) };
+};
+
+/** Resolves to the account's samples. Rejects for an invalid or newer document. */
+export const readHistory = async (keyValueStore, accountId) => {
+  const { samples, failure } = await readDocument(keyValueStore, accountId);
+  if (failure) {
     throw new Error(
-      `Unsupported history schemaVersion: expected ${SCHEMA_VERSION}, received ${document.schemaVersion}`,
+      `Unreadable history for accountId ${accountId}: ${failure}`,
     );
   }
-  return document.rows.filter(isValidRow).map(decodeRow);
+  return samples;
 };
 
 export const writeHistory = (keyValueStore, accountId, samples) =>
@@ -68,6 +75,14 @@ export const writeHistory = (keyValueStore, accountId, samples) =>
       rows: samples.map(encodeRow),
     }),
   );
+
+/** Leaves an invalid or newer document unchanged; readHistory reports it. */
+export const appendToHistory = async (keyValueStore, accountId, sample) => {
+  const { samples } = await readDocument(keyValueStore, accountId);
+  if (samples) {
+    await writeHistory(keyValueStore, accountId, appendSample(samples, sample));
+  }
+};
 
 export const removeHistory = (keyValueStore, accountId) =>
   keyValueStore.removeItem(HISTORY_KEY_PREFIX + accountId);

@@ -1,16 +1,8 @@
-import * as v from "valibot";
 import { DEFAULT_SETTINGS } from "@domain/settings";
+import { parseDocument } from "./parseDocument";
 import { StoredRecords } from "./stateSchema";
 
 const SCHEMA_VERSION = 1;
-
-const VersionedDocument = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.looseObject({
-    schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  }),
-);
 
 export const EMPTY_RECORDS = {
   accounts: [],
@@ -36,15 +28,5 @@ export const serializeState = ({
     pendingNotifications,
   });
 
-/** Returns { records }, or { failure } with "invalid" or "newer_version". */
-export const parseState = (text) => {
-  const document = v.safeParse(VersionedDocument, text);
-  if (!document.success) {
-    return { failure: "invalid" };
-  }
-  if (document.output.schemaVersion > SCHEMA_VERSION) {
-    return { failure: "newer_version" };
-  }
-  const records = v.safeParse(StoredRecords, document.output);
-  return records.success ? { records: records.output } : { failure: "invalid" };
-};
+export const parseState = (text) =>
+  parseDocument(text, SCHEMA_VERSION, StoredRecords);

@@ -61,9 +61,9 @@ export const addAccount =
       now,
     );
 
+    dispatch(accountAdded(account));
     await dispatch(
       runWithCredentialLock(id, async () => {
-        dispatch(accountAdded(account));
         try {
           // The keychain cannot list its keys, so the id must be stored before the credential.
           await runtime.enqueueStorageTask(() => dispatch(saveState()));
@@ -79,42 +79,55 @@ export const addAccount =
     return id;
   };
 
+/** Rejects unless the deletion is stored, so that a restart cannot mix two users' usage. */
+const clearUsage =
+  (accountId) =>
+  (dispatch, _getState, { keyValueStore, runtime }) =>
+    runtime.enqueueStorageTask(async () => {
+      await removeHistory(keyValueStore, accountId);
+      runtime.recordedSampleTimes.delete(accountId);
+      dispatch(accountUsageCleared(accountId));
+      await dispatch(saveState());
+    });
+
+const replaceCredential =
+  (accountId, login) =>
+  async (dispatch, getState, { credentialStore, clock }) => {
+    const account = selectAccount(getState(), accountId);
+    if (!account) {
+      throw new Error(`Unknown accountId ${accountId}`);
+    }
+    if (await dispatch(checkDifferentUser(accountId, login.identity))) {
+      await dispatch(clearUsage(accountId));
+    }
+    const now = clock.getTime();
+    await credentialStore.setCredential(
+      createCredential(accountId, login, now),
+    );
+    const loginExpiresAt = getLoginExpiry(
+      account.provider,
+      login.loginExpiresAt,
+      now,
+    );
+    dispatch(loginRenewed({ accountId, loginExpiresAt }));
+  };
+
 /**
  * Replaces an account's login, syncs it and resolves to its id.
  * A different user starts without the previous user's usage.
  */
 export const renewLogin =
   ({ accountId, login }) =>
-  async (
-    dispatch,
-    getState,
-    { credentialStore, keyValueStore, clock, runtime },
-  ) => {
-    const { provider } = selectAccount(getState(), accountId);
-    const now = clock.getTime();
-
-    await dispatch(
-      runWithCredentialLock(accountId, async () => {
-        if (await dispatch(checkDifferentUser(accountId, login.identity))) {
-          await runtime.enqueueStorageTask(async () => {
-            await removeHistory(keyValueStore, accountId);
-            runtime.recordedSampleTimes.delete(accountId);
-            dispatch(accountUsageCleared(accountId));
-          });
-          await dispatch(flushChanges());
-        }
-        await credentialStore.setCredential(
-          createCredential(accountId, login, now),
-        );
-        const loginExpiresAt = getLoginExpiry(
-          provider,
-          login.loginExpiresAt,
-          now,
-        );
-        dispatch(loginRenewed({ accountId, loginExpiresAt }));
-      }),
-    );
-    await dispatch(flushChanges());
+  async (dispatch) => {
+    try {
+      await dispatch(
+        runWithCredentialLock(accountId, () =>
+          dispatch(replaceCredential(accountId, login)),
+        ),
+      );
+    } finally {
+      await dispatch(flushChanges());
+    }
     await dispatch(syncAccount(accountId));
     return accountId;
   };

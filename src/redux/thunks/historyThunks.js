@@ -1,10 +1,10 @@
-import { appendSample, createSample } from "@domain/history";
+import { createSample } from "@domain/history";
 import { waitForAll } from "@utils/waitForAll";
 import {
+  appendToHistory,
   listHistoryAccountIds,
   readHistory,
   removeHistory,
-  writeHistory,
 } from "../persistence/historyStorage";
 import { selectAccount } from "../selectors";
 import { historyChanged } from "../slices/sessionSlice";
@@ -22,8 +22,7 @@ const recordSample =
         (snapshot) => snapshot.accountId === accountId,
       ),
     );
-    const samples = await readHistory(keyValueStore, accountId);
-    await writeHistory(keyValueStore, accountId, appendSample(samples, sample));
+    await appendToHistory(keyValueStore, accountId, sample);
     runtime.recordedSampleTimes.set(accountId, sample.fetchedAt);
   };
 

@@ -26,7 +26,9 @@ export const handleConnectivityChange =
   };
 
 /** Discards stored data that cannot be loaded, with every credential. */
-export const resetAllData = () => async (dispatch) => {
-  await dispatch(loadEmptyState());
-  await dispatch(flushChanges());
-};
+export const resetAllData =
+  () =>
+  async (dispatch, _getState, { runtime }) => {
+    await runtime.enqueueStorageTask(() => dispatch(loadEmptyState()));
+    await dispatch(flushChanges());
+  };

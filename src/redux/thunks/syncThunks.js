@@ -1,7 +1,7 @@
 import { isSyncDue } from "@domain/syncPolicy";
 import { selectIsSyncing } from "../selectors";
 import { connectivityChanged } from "../slices/sessionSlice";
-import { fetchAccountUsage } from "./fetchThunks";
+import { fetchAccountUsage, retryCredentialWrites } from "./fetchThunks";
 import { flushChanges } from "./flushChanges";
 import { loadState } from "./stateThunks";
 
@@ -30,14 +30,13 @@ export const syncAccounts =
   ({ isUserRequested, accountIds }) =>
   (dispatch, _getState, { networkMonitor, syncRequestEmitter }) =>
     syncRequestEmitter.runWithBackgroundTime(async () => {
-      const [isLoaded, isOnline] = await Promise.all([
-        dispatch(loadState()),
-        networkMonitor.checkOnline(),
-      ]);
+      const isLoaded = await dispatch(loadState());
+      const isOnline = await networkMonitor.checkOnline();
       dispatch(connectivityChanged(isOnline));
       if (isLoaded && isOnline) {
         await dispatch(fetchDueAccounts({ isUserRequested, accountIds }));
       }
+      await dispatch(retryCredentialWrites());
       return dispatch(flushChanges());
     });
 
