@@ -3,6 +3,8 @@ import { WINDOW_DURATIONS_MS } from "@domain/windows";
 
 const HISTORY_DURATION_MS = 90 * DAY_MS;
 const STEP_MS = 15 * MINUTE_MS;
+// Relative activity, from Sunday to Saturday.
+const WEEKDAY_WEIGHTS = [0.2, 0.9, 1, 0.7, 1, 0.8, 0.3];
 // A period with no sync, so that the charts have a gap to show.
 const GAP_START_AGE_MS = 22 * DAY_MS;
 const GAP_END_AGE_MS = 20 * DAY_MS;
@@ -24,11 +26,17 @@ const generateSteps = ({ usage, historyProfile }, lastSyncAt, getRandom) => {
   const steps = [];
   for (let ageMs = HISTORY_DURATION_MS; ageMs >= 0; ageMs -= STEP_MS) {
     const time = lastSyncAt - ageMs;
-    const hour = new Date(time).getHours();
+    const date = new Date(time);
+    const hour = date.getHours();
+    const dayWeight = WEEKDAY_WEIGHTS[date.getDay()];
     const isActive =
       time >= currentWindowStart ||
       (hour >= historyProfile.startHour && hour < historyProfile.endHour);
-    steps.push({ time, ageMs, activity: isActive ? getRandom() ** 2 : 0 });
+    steps.push({
+      time,
+      ageMs,
+      activity: isActive ? dayWeight * getRandom() ** 2 : 0,
+    });
   }
   return steps;
 };

@@ -12,6 +12,12 @@ const startPreviewServer = async () => {
   });
   const exitEvent = once(serverProcess, "exit");
   process.once("exit", () => serverProcess.kill());
+  // Metro reports bundling errors on stdout, between its progress lines.
+  serverProcess.stdout.on("data", (chunk) => {
+    if (chunk.includes(" ERROR ")) {
+      process.stderr.write(chunk);
+    }
+  });
 
   let output = "";
   const baseUrl = await new Promise((resolve, reject) => {
