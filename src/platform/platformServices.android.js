@@ -1,6 +1,5 @@
 import { AppRegistry } from "react-native";
 import { registerWidgetTaskHandler } from "react-native-android-widget";
-import { deepLinks } from "./android/deepLinks";
 import {
   requestSync,
   syncRequestEmitter,
@@ -12,6 +11,7 @@ import {
   updateWidgets,
   widgetBridge,
 } from "./android/widgetUpdates";
+import { deepLinks } from "./deepLinks";
 
 const HEADLESS_TASKS = {
   [TASK_KEYS.periodicSync]: () => requestSync("background"),

@@ -1,4 +1,5 @@
-import { Linking, NativeEventEmitter } from "react-native";
+import { NativeEventEmitter } from "react-native";
+import { deepLinks } from "./deepLinks";
 import { leewayModule } from "./nativeModule";
 
 const widgetBridge = {
@@ -32,25 +33,6 @@ const syncRequestEmitter = {
     } finally {
       await leewayModule.endBackgroundTask(taskId);
     }
-  },
-};
-
-// Linking.getInitialURL misses a URL when a background launch started the runtime, so
-// SceneDelegate stores each URL until it is consumed.
-const consumePendingUrl = async () =>
-  (await leewayModule.consumePendingUrl()) ?? null;
-
-const deepLinks = {
-  getInitialUrl: consumePendingUrl,
-
-  subscribe: (listener) => {
-    const subscription = Linking.addEventListener("url", async () => {
-      const url = await consumePendingUrl();
-      if (url) {
-        listener(url);
-      }
-    });
-    return () => subscription.remove();
   },
 };
 

@@ -4,8 +4,6 @@ import {
   installNativeModuleMocks,
 } from "@test/native/nativeModuleMocks";
 
-const ACCOUNT_URL = "leeway://account/a1";
-
 let nativeModule;
 let services;
 
@@ -17,12 +15,6 @@ beforeEach(() => {
 const emitSyncRequest = () => {
   emitNativeEvent("syncRequested", { requestId: "r1", source: "watch" });
   return flushPromises();
-};
-
-const emitUrlEvent = () => {
-  const { Linking } = require("react-native");
-  const [, handler] = Linking.addEventListener.mock.lastCall;
-  return handler({ url: ACCOUNT_URL });
 };
 
 test("publishes the snapshot as JSON", async () => {
@@ -91,40 +83,4 @@ test("background time ends when the operation rejects", async () => {
 
   await expect(result).rejects.toThrow("Sync failed");
   expect(nativeModule.endBackgroundTask).toHaveBeenCalledWith(42);
-});
-
-test("the initial URL is the pending native one", async () => {
-  nativeModule.consumePendingUrl.mockResolvedValueOnce(ACCOUNT_URL);
-
-  expect(await services.deepLinks.getInitialUrl()).toBe(ACCOUNT_URL);
-});
-
-test("a URL that opens the running app reaches the subscriber", async () => {
-  const listener = jest.fn();
-  services.deepLinks.subscribe(listener);
-  nativeModule.consumePendingUrl.mockResolvedValueOnce(ACCOUNT_URL);
-
-  await emitUrlEvent();
-
-  expect(listener).toHaveBeenCalledWith(ACCOUNT_URL);
-});
-
-test("a delivered URL is not the initial URL of the next navigator", async () => {
-  services.deepLinks.subscribe(() => {});
-  nativeModule.consumePendingUrl.mockResolvedValueOnce(ACCOUNT_URL);
-
-  await emitUrlEvent();
-
-  expect(await services.deepLinks.getInitialUrl()).toBeNull();
-});
-
-test("a URL that was read as the initial one is not delivered again", async () => {
-  const listener = jest.fn();
-  services.deepLinks.subscribe(listener);
-  nativeModule.consumePendingUrl.mockResolvedValueOnce(ACCOUNT_URL);
-  await services.deepLinks.getInitialUrl();
-
-  await emitUrlEvent();
-
-  expect(listener).not.toHaveBeenCalled();
 });
