@@ -66,5 +66,5 @@ export const createNotifier = ({ clock, keyValueStore }) => ({
   listNotifications,
   getPermission: () => getPermission(keyValueStore),
   requestPermission: () => requestPermission(keyValueStore),
-  subscribeToPresses: createPressEmitter().subscribe,
+  subscribeToPresses: createPressEmitter(clock).subscribe,
 });

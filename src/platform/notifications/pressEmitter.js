@@ -1,13 +1,18 @@
 import notifee, { EventType } from "@notifee/react-native";
 import { Platform } from "react-native";
+import { SECOND_MS } from "@domain/time";
+
+// A notification id recurs, so only a press within this interval is a duplicate.
+const DUPLICATE_INTERVAL_MS = 5 * SECOND_MS;
 
 /**
  * Notifee drops an event that has no handler, so the handlers are registered at launch,
  * and the last press is buffered until there is a subscriber.
  */
-export const createPressEmitter = () => {
+export const createPressEmitter = (clock) => {
   const listeners = new Set();
   let pendingAccountId = null;
+  let lastPress = null;
 
   const emitPendingPress = () => {
     if (pendingAccountId && listeners.size > 0) {
@@ -18,8 +23,16 @@ export const createPressEmitter = () => {
   };
 
   const handlePress = ({ notification }) => {
-    pendingAccountId = notification.data?.accountId;
-    emitPendingPress();
+    const press = { id: notification.id, time: clock.getTime() };
+    const isDuplicate =
+      lastPress !== null &&
+      press.id === lastPress.id &&
+      press.time - lastPress.time < DUPLICATE_INTERVAL_MS;
+    lastPress = press;
+    if (!isDuplicate) {
+      pendingAccountId = notification.data?.accountId;
+      emitPendingPress();
+    }
   };
 
   // Android runs the background handler as a headless task, which must return a promise.
@@ -31,7 +44,8 @@ export const createPressEmitter = () => {
 
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
-  // Only iOS replays the press that launched the app as an event.
+  // Android also emits the press that launched the app as an event, but drops that event
+  // if the activity resumes before React Native has started.
   if (Platform.OS === "android") {
     notifee
       .getInitialNotification()

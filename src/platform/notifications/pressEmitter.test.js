@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@domain/time";
 import {
   emitNativeEvent,
   flushPromises,
@@ -8,10 +9,16 @@ const FOREGROUND_EVENT = "app.notifee.notification-event";
 const BACKGROUND_EVENT = "app.notifee.notification-event-background";
 const DETAIL = { notification: { id: "n1", data: { accountId: "a1" } } };
 
+let now;
+
+beforeEach(() => {
+  now = 0;
+});
+
 const createEmitter = (platformName = "ios", initialNotification = null) => {
   const native = installNativeModuleMocks(platformName).NotifeeApiModule;
   native.getInitialNotification.mockResolvedValue(initialNotification);
-  return require("./pressEmitter").createPressEmitter();
+  return require("./pressEmitter").createPressEmitter({ getTime: () => now });
 };
 
 const emitNotifeeEvent = (eventName, typeName) => {
@@ -60,4 +67,23 @@ test("reports the press that launched a terminated Android app", async () => {
   await flushPromises();
 
   expect(recordPresses(emitter)).toEqual(["a1"]);
+});
+
+test("a launch press that also arrives as an event is reported once", async () => {
+  const accountIds = recordPresses(createEmitter("android", DETAIL));
+  await flushPromises();
+
+  emitNotifeeEvent(FOREGROUND_EVENT, "PRESS");
+
+  expect(accountIds).toEqual(["a1"]);
+});
+
+test("a press on a later notification with the same id is reported", () => {
+  const accountIds = recordPresses(createEmitter("android"));
+  emitNotifeeEvent(FOREGROUND_EVENT, "PRESS");
+  now += 5 * HOUR_MS;
+
+  emitNotifeeEvent(FOREGROUND_EVENT, "PRESS");
+
+  expect(accountIds).toEqual(["a1", "a1"]);
 });
