@@ -1,22 +1,27 @@
 import { StyleSheet, View } from "react-native";
 import { MAX_CHROME_FONT_SCALE } from "@assets/fonts";
+import { getNameLength } from "@domain/accountName";
 import { PROVIDER_NAMES } from "@domain/providers";
 import AppText from "./AppText";
 
-/** An account's name, which truncates, followed by its provider, which does not. */
+// A longer name takes the provider's space; the provider's tile is always beside it.
+const MAX_NAME_LENGTH_WITH_PROVIDER = 12;
+
 const AccountName = ({ name, provider, variant = "bodyStrong" }) => (
   <View style={styles.line}>
     <AppText variant={variant} numberOfLines={1} style={styles.name}>
       {name}
     </AppText>
-    <AppText
-      variant="caption"
-      color="secondaryText"
-      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-      style={styles.provider}
-    >
-      {PROVIDER_NAMES[provider]}
-    </AppText>
+    {getNameLength(name) <= MAX_NAME_LENGTH_WITH_PROVIDER && (
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        style={styles.provider}
+      >
+        {PROVIDER_NAMES[provider]}
+      </AppText>
+    )}
   </View>
 );
 

@@ -8,15 +8,25 @@ import AppText from "./AppText";
 import HeaderBar from "./HeaderBar";
 import RoundButton from "./RoundButton";
 
-const StackHeader = ({ title, subtitle, isModal, action }) => {
+const StackHeader = ({
+  title,
+  subtitle,
+  isModal,
+  canGoBack = true,
+  action,
+}) => {
   const navigation = useNavigation();
   return (
     <HeaderBar>
-      <RoundButton
-        icon={isModal ? X : ChevronLeft}
-        label={isModal ? "Cancel" : "Back"}
-        onPress={() => navigation.goBack()}
-      />
+      <View style={styles.button}>
+        {canGoBack && (
+          <RoundButton
+            icon={isModal ? X : ChevronLeft}
+            label={isModal ? "Cancel" : "Back"}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+      </View>
       <View style={styles.titles}>
         <AppText
           role="heading"
@@ -38,7 +48,7 @@ const StackHeader = ({ title, subtitle, isModal, action }) => {
           </AppText>
         )}
       </View>
-      <View style={styles.action}>{action}</View>
+      <View style={styles.button}>{action}</View>
     </HeaderBar>
   );
 };
@@ -46,7 +56,7 @@ const StackHeader = ({ title, subtitle, isModal, action }) => {
 const styles = StyleSheet.create({
   titles: { flex: 1 },
   text: { textAlign: "center" },
-  action: { width: MIN_TOUCH_SIZE },
+  button: { width: MIN_TOUCH_SIZE },
 });
 
 export default StackHeader;

@@ -25,6 +25,8 @@ const LoginAttempt = ({ target, onSaved, onRestart }) => {
   const { step, updateSession, captureLogin, saveLogin, showFailure } =
     useLoginCapture(target, onSaved);
   const hasStepSheet = STEPS_WITH_SHEET.includes(step.name);
+  // The account is stored by now, so the login can no longer be cancelled.
+  const isSaving = step.name === "saving";
 
   const closeSheet = () => {
     setSheetName(null);
@@ -32,7 +34,7 @@ const LoginAttempt = ({ target, onSaved, onRestart }) => {
       showFailure("dismissed");
     }
   };
-  useCloseOnBack(hasStepSheet || sheetName !== null, closeSheet);
+  useCloseOnBack(isSaving || hasStepSheet || sheetName !== null, closeSheet);
 
   const handleCookiesRead = (session) => {
     updateSession(session);
@@ -89,6 +91,7 @@ const LoginAttempt = ({ target, onSaved, onRestart }) => {
         title={`Sign in to ${PROVIDER_NAMES[provider]}`}
         subtitle={getUrlHost(currentUrl)}
         isModal
+        canGoBack={!isSaving}
         action={
           <RoundButton
             icon={CircleQuestionMark}

@@ -55,7 +55,7 @@ export const useLoginCapture = ({ provider, name, accountId }, onSaved) => {
     );
     if (conflict) {
       setStep({ name: conflict.kind, accountName: conflict.accountName });
-    } else {
+    } else if (isMountedRef.current) {
       await saveLogin();
     }
   };

@@ -10,6 +10,7 @@ import Gauge from "@components/Gauge";
 import PillButton from "@components/PillButton";
 import { getAccountTitle } from "@domain/providers";
 import { useDeepSelector } from "@hooks/useDeepSelector";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { useScaledSize } from "@hooks/useScaledSize";
 import { ROUTES } from "@navigation/routeNames";
 import {
@@ -29,6 +30,7 @@ const THUNK_BY_ACTION_NAME = { sync: syncAccount, favorite: toggleFavorite };
 const AccountCard = ({ accountId }) => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
+  const isNarrow = useIsNarrowLayout();
   const gaugeSize = useScaledSize(72);
   const content = useDeepSelector((state) =>
     getCardContent(
@@ -37,6 +39,7 @@ const AccountCard = ({ accountId }) => {
       selectNow(state),
     ),
   );
+  const header = <CardHeader accountId={accountId} content={content} />;
 
   return (
     <Card>
@@ -57,16 +60,19 @@ const AccountCard = ({ accountId }) => {
         onPress={() => navigation.navigate(ROUTES.accountDetail, { accountId })}
         style={styles.summary}
       >
-        <Gauge size={gaugeSize} {...content.gauge} />
-        <View style={styles.details}>
-          <CardHeader accountId={accountId} content={content} />
-          <CardStatusLine content={content} />
-          {content.weekRow && <WeekRow {...content.weekRow} />}
-          {content.isWeeklyOnly && (
-            <AppText variant="caption" color="secondaryText">
-              No 5-hour limit on this plan
-            </AppText>
-          )}
+        {isNarrow && header}
+        <View style={styles.meters}>
+          <Gauge size={gaugeSize} {...content.gauge} />
+          <View style={styles.details}>
+            {!isNarrow && header}
+            <CardStatusLine content={content} />
+            {content.weekRow && <WeekRow {...content.weekRow} />}
+            {content.isWeeklyOnly && (
+              <AppText variant="caption" color="secondaryText">
+                No 5-hour limit on this plan
+              </AppText>
+            )}
+          </View>
         </View>
       </AppPressable>
       {content.status === "expired" && (
@@ -89,12 +95,11 @@ const AccountCard = ({ accountId }) => {
 
 const styles = StyleSheet.create({
   summary: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: 13,
     paddingVertical: spacing.md,
   },
+  meters: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   details: { flex: 1, gap: 6 },
   signInButton: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });

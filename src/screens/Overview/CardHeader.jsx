@@ -1,7 +1,7 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Star from "lucide-react-native/icons/star";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSelector } from "react-redux";
 import { spacing } from "@assets/layout";
 import AccountName from "@components/AccountName";
@@ -11,14 +11,20 @@ import Badge from "@components/Badge";
 import ProviderTile from "@components/ProviderTile";
 import { selectIsSyncing } from "@redux/selectors";
 
+// Below this width the status wraps to its own line, instead of truncating the name further.
+const MIN_IDENTITY_WIDTH = 140;
+
 const CardHeader = ({
   accountId,
   content: { provider, name, favorite, status, age, badge },
 }) => {
+  const { fontScale } = useWindowDimensions();
   const isSyncing = useSelector((state) => selectIsSyncing(state, accountId));
   return (
     <View style={styles.header}>
-      <View style={styles.identity}>
+      <View
+        style={[styles.identity, { flexBasis: MIN_IDENTITY_WIDTH * fontScale }]}
+      >
         <ProviderTile provider={provider} size={22} />
         <AccountName name={name} provider={provider} variant="heading" />
         {favorite && (
@@ -56,7 +62,6 @@ const styles = StyleSheet.create({
     gap: 5,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 140,
   },
   age: { flexDirection: "row", alignItems: "center", gap: 3 },
 });

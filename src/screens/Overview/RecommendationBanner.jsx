@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { radii, spacing } from "@assets/layout";
 import AppIcon from "@components/AppIcon";
 import AppPressable from "@components/AppPressable";
@@ -11,15 +11,20 @@ import { useColors } from "@hooks/useColors";
 import { useDeepSelector } from "@hooks/useDeepSelector";
 import { ROUTES } from "@navigation/routeNames";
 import { selectAccountUsages, selectClock } from "@redux/selectors";
-import { getBannerContent } from "./bannerContent";
+import { getBannerContent, getBannerLabel } from "./bannerContent";
+
+// Below this width the value wraps under the description.
+const MIN_DESCRIPTION_WIDTH = 130;
 
 const RecommendationBanner = () => {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
+  const content = useDeepSelector((state) =>
+    getBannerContent(selectAccountUsages(state), selectClock(state)),
+  );
   const { accountId, title, detail, left, countdown, valueLabel, alternative } =
-    useDeepSelector((state) =>
-      getBannerContent(selectAccountUsages(state), selectClock(state)),
-    );
+    content;
   const openAccount = (id) =>
     navigation.navigate(ROUTES.accountDetail, { accountId: id });
 
@@ -29,11 +34,17 @@ const RecommendationBanner = () => {
       style={[styles.banner, { backgroundColor: colors.accent }]}
     >
       <AppPressable
+        aria-label={getBannerLabel(content)}
         disabled={!accountId}
         onPress={() => openAccount(accountId)}
         style={styles.recommendation}
       >
-        <View style={styles.description}>
+        <View
+          style={[
+            styles.description,
+            { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale },
+          ]}
+        >
           <AppText variant="captionStrong" color="accentSecondaryText">
             Most room now
           </AppText>
@@ -98,7 +109,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingVertical: 13,
   },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: "55%", gap: 2 },
+  description: { flexGrow: 1, flexShrink: 1, gap: 2 },
   value: { alignItems: "flex-end" },
   alternative: {
     flexDirection: "row",

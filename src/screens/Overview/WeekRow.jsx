@@ -11,7 +11,11 @@ const WeekRow = ({ countdown, ...meter }) => (
     </AppText>
     <UsageBar {...meter} style={styles.bar} />
     <View style={styles.values}>
-      <AppText variant="captionStrong" style={styles.percent}>
+      <AppText
+        variant="captionStrong"
+        color={meter.left === 0 ? "critical" : "text"}
+        style={styles.percent}
+      >
         {formatPercent(meter.left)}
       </AppText>
       <AppText variant="caption" color="secondaryText" style={styles.countdown}>

@@ -9,6 +9,7 @@ import {
   formatAge,
   formatDuration,
   formatUpcomingTime,
+  spellOutUnits,
 } from "@domain/timeText";
 import { describeLowLimit, joinParts } from "@domain/usageText";
 import { WINDOW_TITLES } from "@domain/windows";
@@ -64,4 +65,16 @@ export const getBannerContent = (usages, clock) => {
           : "No account has reported a limit yet",
       };
   }
+};
+
+/** Returns the banner's content as one phrase for screen readers. */
+export const getBannerLabel = ({
+  title,
+  detail,
+  left,
+  countdown,
+  valueLabel,
+}) => {
+  const valueText = valueLabel && `${countdown ?? `${left}%`} ${valueLabel}`;
+  return `Most room now, ${title}, ${spellOutUnits([valueText, detail].filter(Boolean).join(", "))}`;
 };
