@@ -32,5 +32,9 @@ export const createAppStore = (services) =>
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: { ...services, runtime: createRuntime() } },
+        // Immer already freezes the state.
+        immutableCheck: false,
+        // The default warns about the check's own duration on a busy machine.
+        serializableCheck: { warnAfter: Infinity },
       }),
   });

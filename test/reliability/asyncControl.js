@@ -1,4 +1,7 @@
-import { setImmediate as waitForImmediate } from "node:timers/promises";
+import {
+  setImmediate as waitForImmediate,
+  setTimeout as waitForTimeout,
+} from "node:timers/promises";
 
 export const createDeferred = () => {
   const deferred = {};
@@ -10,6 +13,13 @@ export const createDeferred = () => {
 
 /** Resolves when the app can make no more progress: the fakes use microtasks only. */
 export const drainMicrotasks = () => waitForImmediate();
+
+/** Polls in real time, also under fake timers. */
+export const waitUntil = async (checkCondition) => {
+  while (!checkCondition()) {
+    await waitForTimeout(1);
+  }
+};
 
 /** Delays the next call of a service method. Returns the function that lets it run. */
 export const delayNextCall = (service, methodName) => {

@@ -2,8 +2,15 @@ import * as v from "valibot";
 import { SETTING_BY_KIND } from "@domain/notifications/notificationPlan";
 import { PROVIDERS } from "@domain/providers";
 import { WINDOWS } from "@domain/windows";
+import {
+  hasRequiredWindowRecords,
+  hasValidAccountIds,
+} from "./recordReferences";
 
 const MAX_DATE_MS = 8.64e15;
+
+// The widget timeline adds durations to lastSyncAt, and the sums must stay valid dates.
+const MAX_SYNC_TIME_MS = Date.UTC(9999, 0);
 
 const Time = v.pipe(
   v.number(),
@@ -23,7 +30,7 @@ const Account = v.object({
   // `stale` derives from lastSyncAt and is never stored.
   status: v.picklist(["ok", "expired", "unavailable", "error"]),
   loginExpiresAt: v.nullable(Time),
-  lastSyncAt: v.nullable(Time),
+  lastSyncAt: v.nullable(v.pipe(Time, v.maxValue(MAX_SYNC_TIME_MS))),
   lastAttemptAt: v.nullable(Time),
   lastError: v.nullable(v.string()),
   failureCount: v.number(),
@@ -82,21 +89,6 @@ const Settings = v.object({
   isNotificationOfferDismissed: v.boolean(),
 });
 
-const hasValidAccountIds = ({
-  accounts,
-  snapshots,
-  refillWatches,
-  pendingNotifications,
-}) => {
-  const accountIds = new Set(accounts.map(({ id }) => id));
-  return (
-    accountIds.size === accounts.length &&
-    [...snapshots, ...refillWatches, ...pendingNotifications].every(
-      ({ accountId }) => accountIds.has(accountId),
-    )
-  );
-};
-
 export const StoredRecords = v.pipe(
   v.object({
     accounts: v.array(Account),
@@ -106,4 +98,5 @@ export const StoredRecords = v.pipe(
     pendingNotifications: v.array(PendingNotification),
   }),
   v.check(hasValidAccountIds),
+  v.check(hasRequiredWindowRecords),
 );

@@ -1,0 +1,47 @@
+import { createHttpClient } from "@api/httpClient";
+import { createUsageSources } from "@api/usageSources";
+import { sendNodeRequest } from "@dev/probe/nodeAdapter";
+import { addAccount } from "@redux/thunks/accountThunks";
+import { createFakeServices } from "../fakes/createFakeServices";
+import { buildLoginCookies } from "../providers/loginCookies";
+import { NOW } from "../support/builders";
+import { NOTIFICATIONS_ON, startStoreApp } from "./storeHarness";
+
+/**
+ * Starts the app with the real sources and HTTP client, connected to a provider server.
+ * A request for any other origin is not sent, and is listed in `blockedUrls`.
+ */
+export const startRealSourceApp = async ({ baseUrls }) => {
+  const blockedUrls = [];
+  const adapter = async (config) => {
+    if (!Object.values(baseUrls).includes(new URL(config.url).origin)) {
+      blockedUrls.push(config.url);
+      throw new Error(`Blocked request to ${config.url}`);
+    }
+    return sendNodeRequest(config);
+  };
+  const services = createFakeServices({ now: NOW });
+  services.usageSources = createUsageSources({
+    httpClient: createHttpClient({ adapter }),
+    clock: services.clock,
+    baseUrls,
+  });
+  const app = await startStoreApp(
+    { accounts: [], settings: { ...NOTIFICATIONS_ON, lowQuotaNotify: true } },
+    services,
+  );
+
+  const captureLogin = ({ provider, userId }) =>
+    services.usageSources[provider].captureCredential({
+      cookies: buildLoginCookies(provider, userId),
+      userAgent: "Test browser",
+    });
+
+  /** Adds an account that is named after userId. */
+  const signIn = async ({ provider, userId }) => {
+    const login = await captureLogin({ provider, userId });
+    return app.dispatch(addAccount({ provider, name: userId, login }));
+  };
+
+  return Object.assign(app, { blockedUrls, captureLogin, signIn });
+};
