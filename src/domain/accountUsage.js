@@ -1,6 +1,6 @@
 import { sortAccounts } from "./accounts";
 import { getLevel, IDLE_PERCENT } from "./levels";
-import { HOUR_MS, MINUTE_MS } from "./time";
+import { hasPassed, HOUR_MS, MINUTE_MS } from "./time";
 import { WINDOWS } from "./windows";
 
 export const STALE_AFTER_MS = 6 * HOUR_MS;
@@ -9,15 +9,17 @@ export const SHOW_AGE_FROM_MS = 30 * MINUTE_MS;
 // A provider can report the old value for a short time after a reset.
 const RESET_GRACE_PERIOD_MS = 2 * MINUTE_MS;
 
+/** True when a value from `fetchedAt` belongs to a window that has reset by `now`. */
+export const hasRefilled = (resetsAt, fetchedAt, now) =>
+  hasPassed(resetsAt, now) && fetchedAt < resetsAt + RESET_GRACE_PERIOD_MS;
+
 const getDisplayedLimit = ({ leftPercent, resetsAt }, fetchedAt, now) => {
-  const hasResetPassed = resetsAt !== null && resetsAt <= now;
-  const isRefilled =
-    hasResetPassed && fetchedAt < resetsAt + RESET_GRACE_PERIOD_MS;
+  const isRefilled = hasRefilled(resetsAt, fetchedAt, now);
   const left = isRefilled ? 100 : leftPercent;
   return {
     left,
     level: getLevel(left),
-    resetsAt: hasResetPassed ? null : resetsAt,
+    resetsAt: hasPassed(resetsAt, now) ? null : resetsAt,
     isRefilled,
     isIdle: resetsAt === null && left >= IDLE_PERCENT,
   };

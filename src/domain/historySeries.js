@@ -1,4 +1,4 @@
-import { STALE_AFTER_MS } from "./accountUsage";
+import { hasRefilled, STALE_AFTER_MS } from "./accountUsage";
 import { getForecast } from "./forecast";
 import { DAY_MS, HOUR_MS } from "./time";
 import { WINDOW_DURATIONS_MS } from "./windows";
@@ -43,7 +43,8 @@ const buildSeries = (samples, window, startTime, endTime) => {
       time: sample.fetchedAt,
       left: sample[window].leftPercent,
       resetsAt: sample[window].resetsAt,
-    }));
+    }))
+    .filter(({ time, resetsAt }) => !hasRefilled(resetsAt, time, time));
   return {
     startTime,
     endTime,

@@ -3,6 +3,8 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+export const hasPassed = (time, now) => time !== null && time <= now;
+
 export const truncateToSecond = (time) =>
   Math.floor(time / SECOND_MS) * SECOND_MS;
 

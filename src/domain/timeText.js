@@ -46,9 +46,15 @@ export const formatLongWeekday = (time) => roundToMinute(time).format("dddd");
 
 export const formatDate = (time) => roundToMinute(time).format("MMM D");
 
-/** Returns the number of local calendar days from `now` to `time`. */
+/**
+ * Returns the number of local calendar days from `now` to `time`. It rounds, because
+ * a day starts at 01:00 where daylight saving skips midnight.
+ */
 export const getDayOffset = (time, now) =>
-  roundToMinute(time).startOf("day").diff(moment(now).startOf("day"), "days");
+  Math.round(
+    roundToMinute(time).startOf("day").diff(moment(now).startOf("day")) /
+      DAY_MS,
+  );
 
 const formatDay = (time, now) => {
   const dayOffset = getDayOffset(time, now);

@@ -6,15 +6,18 @@ import { STATUS_LABELS, summarizeUsage } from "./usageText";
 const abbreviateName = (name) =>
   [...name.replaceAll(" ", "")].slice(0, 2).join("");
 
+/** On a collision, every name with that initial is numbered, since one could already be "W2". */
 const getShortName = (usage, usages) => {
-  const abbreviation = abbreviateName(usage.name);
+  const [initial = ""] = usage.name;
   const similarUsages = getProviderAccounts(usages, usage.provider).filter(
-    ({ name }) =>
-      abbreviateName(name).toLowerCase() === abbreviation.toLowerCase(),
+    ({ name }) => name.toLowerCase().startsWith(initial.toLowerCase()),
   );
-  return similarUsages.length > 1
-    ? `${[...abbreviation][0]}${similarUsages.indexOf(usage) + 1}`
-    : abbreviation;
+  const abbreviations = new Set(
+    similarUsages.map(({ name }) => abbreviateName(name).toLowerCase()),
+  );
+  return abbreviations.size < similarUsages.length
+    ? `${initial}${similarUsages.indexOf(usage) + 1}`
+    : abbreviateName(usage.name);
 };
 
 /** Returns the fields that tell an account from the others; they do not depend on time. */
