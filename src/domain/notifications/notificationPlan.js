@@ -1,4 +1,6 @@
+import { getAccountUsage } from "../accountUsage";
 import { LOGIN_WARNING_OFFSETS_MS } from "../loginExpiry";
+import { hasPassed } from "../time";
 import { createPendingNotification, isDelivered } from "./pendingNotification";
 import { applyQuietHold } from "./quietHold";
 
@@ -31,22 +33,22 @@ const listLoginWarnings = ({ id, status, loginExpiresAt }) =>
 
 /** False when the event was superseded while the notification was held, so its text would be wrong. */
 const isStillValid = ({ kind, accountId, window, dueAt, fireAt }, state) => {
-  const findRecord = (records) =>
-    records.find(
-      (record) => record.accountId === accountId && record.window === window,
-    );
   const account = state.accounts.find(({ id }) => id === accountId);
-  const watch = findRecord(state.refillWatches);
+  const watch = state.refillWatches.find(
+    (record) => record.accountId === accountId && record.window === window,
+  );
+  const limit = getAccountUsage(account, state.snapshots, fireAt).limits[
+    window
+  ];
 
   switch (kind) {
     case "refill":
-      return watch.armed
-        ? watch.resetsAt === dueAt
-        : findRecord(state.snapshots).leftPercent !== null;
+      return watch.armed ? watch.resetsAt === dueAt : limit !== null;
     case "low_quota":
       return (
         watch.isLowNotified &&
-        (watch.resetsAt === null || watch.resetsAt > fireAt)
+        !hasPassed(watch.resetsAt, fireAt) &&
+        limit?.level === "critical"
       );
     case "expired":
       return account.status === "expired";

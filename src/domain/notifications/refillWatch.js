@@ -1,5 +1,5 @@
 import { CRITICAL_PERCENT, LOW_PERCENT } from "../levels";
-import { MINUTE_MS } from "../time";
+import { hasPassed, MINUTE_MS } from "../time";
 import { createPendingNotification } from "./pendingNotification";
 
 const REFILLED_PERCENT = 95;
@@ -13,8 +13,6 @@ const DISARMED = {
   resetsAt: null,
   isLowNotified: false,
 };
-
-const hasPassed = (time, now) => time !== null && time <= now;
 
 const showsRefill = (watch, { leftPercent, resetsAt, fetchedAt }) => {
   const hasLaterReset =
@@ -44,7 +42,7 @@ const mergeResetTime = (storedTime, reportedTime) => {
 
 /**
  * Advances one window's RefillWatch by a new snapshot. Returns the watch and the
- * notifications that are due now; planNotifications schedules the one at resetsAt.
+ * new PendingNotification records; planNotifications applies the toggles and the hold.
  */
 export const updateRefillWatch = (previousWatch, snapshot, settings) => {
   const { accountId, window, leftPercent, fetchedAt } = snapshot;
@@ -54,11 +52,16 @@ export const updateRefillWatch = (previousWatch, snapshot, settings) => {
   }
 
   let watch = previousWatch ?? disarmedWatch;
-  const dueKinds = [];
+  const notifications = [];
+  const addNotification = (kind, dueAt) =>
+    notifications.push(
+      createPendingNotification({ kind, accountId, window, dueAt }),
+    );
+
   if (watch.armed && showsRefill(watch, snapshot)) {
     // After the stored resetsAt, the scheduled notification has announced this refill.
     if (!hasPassed(watch.resetsAt, fetchedAt)) {
-      dueKinds.push("refill");
+      addNotification("refill", fetchedAt);
     }
     watch = disarmedWatch;
   }
@@ -68,7 +71,11 @@ export const updateRefillWatch = (previousWatch, snapshot, settings) => {
       leftPercent <= CRITICAL_PERCENT &&
       !watch.isLowNotified;
     if (isLowDue) {
-      dueKinds.push("low_quota");
+      addNotification("low_quota", fetchedAt);
+    }
+    if (watch.resetsAt === null && snapshot.resetsAt !== null) {
+      // Stored with the watch, so it still fires if the app terminates before scheduling it.
+      addNotification("refill", snapshot.resetsAt);
     }
     watch = {
       ...watch,
@@ -78,10 +85,5 @@ export const updateRefillWatch = (previousWatch, snapshot, settings) => {
       isLowNotified: watch.isLowNotified || isLowDue,
     };
   }
-  return {
-    watch,
-    notifications: dueKinds.map((kind) =>
-      createPendingNotification({ kind, accountId, window, dueAt: fetchedAt }),
-    ),
-  };
+  return { watch, notifications };
 };

@@ -2,6 +2,18 @@ import { createSlice } from "@reduxjs/toolkit";
 import { stateLoaded, syncResultReceived } from "../actions";
 import { deletesAccountRecords, omitAccountRecords } from "./accountRecords";
 
+/**
+ * When an early refill replaces a scheduled one, the system keeps that schedule until
+ * the flush. The record keeps it too, so a delivery in between is not repeated.
+ */
+const keepSubmittedTime = (added, notifications) => {
+  const scheduled = notifications.find(
+    ({ id, fireAt, isSubmitted }) =>
+      id === added.id && isSubmitted && fireAt > added.dueAt,
+  );
+  return scheduled ? { ...scheduled, dueAt: added.dueAt } : added;
+};
+
 export const pendingNotificationsSlice = createSlice({
   name: "pendingNotifications",
   initialState: [],
@@ -27,7 +39,9 @@ export const pendingNotificationsSlice = createSlice({
         ...notifications.filter(
           ({ id }) => !payload.notifications.some((added) => added.id === id),
         ),
-        ...payload.notifications,
+        ...payload.notifications.map((added) =>
+          keepSubmittedTime(added, notifications),
+        ),
       ])
       .addMatcher(
         deletesAccountRecords,
