@@ -1,30 +1,51 @@
-import moment from "moment";
-import { StyleSheet, Text, View } from "react-native";
-import { formatSystemClock } from "./systemTimeText";
+import { configureStore } from "@reduxjs/toolkit";
+import { useLayoutEffect } from "react";
+import { View } from "react-native";
+import { Provider } from "react-redux";
+import AppPressable from "@components/AppPressable";
+import LockScreenPanel from "@components/widgets/LockScreenPanel";
+import LockScreenWidgets from "@components/widgets/LockScreenWidgets";
+import Placeholder from "@components/widgets/Placeholder";
+import { getTimelineEntry } from "@domain/widgetTimeline";
+import { clockRead, sessionSlice } from "@redux/slices/sessionSlice";
 
-const LockScreen = ({ status: { now, uses24HourClock } }) => (
-  <View role="region" aria-label="Lock Screen" style={styles.wallpaper}>
-    <Text style={styles.date}>{moment(now).format("dddd, MMMM D")}</Text>
-    <Text style={styles.time}>{formatSystemClock(now, uses24HourClock)}</Text>
-  </View>
+// Like a widget extension, the Lock Screen has a clock but no access to the app's records.
+const clockStore = configureStore({
+  reducer: { session: sessionSlice.reducer },
+});
+
+const SyncButton = ({ ...pressableProps }) => (
+  <AppPressable
+    onPress={() => window.devControls.requestSync("widget")}
+    {...pressableProps}
+  />
 );
 
-export default LockScreen;
+/** Draws the last published snapshot. */
+const LockScreen = ({ status: { now, uses24HourClock, widgetSnapshot } }) => {
+  const entry = widgetSnapshot && getTimelineEntry(widgetSnapshot, now);
 
-const styles = StyleSheet.create({
-  wallpaper: {
-    alignItems: "center",
-    paddingHorizontal: 16,
-    paddingVertical: 22,
-    borderRadius: 28,
-    backgroundImage: "linear-gradient(165deg, #3D6A8F, #1A2944)",
-  },
-  date: { fontSize: 18, fontWeight: "600", color: "#E4ECF3" },
-  time: {
-    fontSize: 84,
-    fontWeight: "700",
-    lineHeight: 92,
-    letterSpacing: -3,
-    color: "#FFFFFF",
-  },
-});
+  useLayoutEffect(() => {
+    clockStore.dispatch(clockRead({ now, uses24HourClock }));
+  }, [now, uses24HourClock]);
+
+  return (
+    <Provider store={clockStore}>
+      <View role="region" aria-label="Lock Screen">
+        <LockScreenPanel>
+          {entry?.accounts.length > 0 ? (
+            <LockScreenWidgets entry={entry} SyncContainer={SyncButton} />
+          ) : (
+            <Placeholder
+              icon={null}
+              title="No accounts"
+              message="Add one in the iPhone app"
+            />
+          )}
+        </LockScreenPanel>
+      </View>
+    </Provider>
+  );
+};
+
+export default LockScreen;
