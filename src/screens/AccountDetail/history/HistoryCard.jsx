@@ -4,6 +4,7 @@ import { spacing } from "@assets/layout";
 import Card from "@components/Card";
 import SegmentedControl from "@components/SegmentedControl";
 import { listLimits } from "@domain/accountUsage";
+import { reduceToDailyRanges } from "@domain/dailyRanges";
 import { getCurrentSeries, getPastSeries } from "@domain/historySeries";
 import { HOUR_MS } from "@domain/time";
 import { WINDOW_TITLES } from "@domain/windows";
@@ -11,6 +12,8 @@ import { useClockSelector } from "@hooks/useClockSelector";
 import ChartPlaceholder from "./ChartPlaceholder";
 import HistoryChart from "./HistoryChart";
 import { useHistory } from "./useHistory";
+
+const MAX_FIVE_HOUR_LINE_DAYS = 7;
 
 const RANGE_OPTIONS = [
   { value: "current", title: "Current" },
@@ -48,13 +51,15 @@ const HistoryCard = ({ usage }) => {
     title: WINDOW_TITLES[limit.window],
   }));
 
-  const series = useMemo(
-    () =>
-      range === "current"
-        ? getCurrentSeries(samples, usage, window)
-        : getPastSeries(samples, window, range, endTime),
-    [samples, usage, window, range, endTime],
-  );
+  const series = useMemo(() => {
+    if (range === "current") {
+      return getCurrentSeries(samples, usage, window);
+    }
+    const pastSeries = getPastSeries(samples, window, range, endTime);
+    return window === "five_hour" && range > MAX_FIVE_HOUR_LINE_DAYS
+      ? reduceToDailyRanges(pastSeries)
+      : pastSeries;
+  }, [samples, usage, window, range, endTime]);
   const placeholderReason = getPlaceholderReason(status, series);
 
   return (

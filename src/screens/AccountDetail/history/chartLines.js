@@ -1,5 +1,11 @@
 /** Returns the lines that a series has, front to back, for both the plot and its legend. */
-export const listChartLines = ({ segments, gaps, evenPace, projection }) =>
+export const listChartLines = ({
+  segments,
+  gaps,
+  evenPace,
+  projection,
+  ranges = [],
+}) =>
   [
     {
       label: "Left",
@@ -7,6 +13,7 @@ export const listChartLines = ({ segments, gaps, evenPace, projection }) =>
       color: "normal",
       strokeWidth: segments.length > 20 ? 1.25 : 2.25,
     },
+    { label: "Daily range", segments: ranges, color: "normal", strokeWidth: 2 },
     {
       label: "No sync",
       segments: gaps,

@@ -1,4 +1,5 @@
 import moment from "moment";
+import { findLowestPoint } from "@domain/dailyRanges";
 import { DAY_MS } from "@domain/time";
 import {
   formatClockTime,
@@ -44,9 +45,7 @@ export const describePoint = ({ time, left }, clock) =>
 
 /** Returns the chart as sentences for screen readers. */
 export const summarizeSeries = ({ points }, window, clock) => {
-  const lowestPoint = points.reduce((lowest, point) =>
-    point.left < lowest.left ? point : lowest,
-  );
+  const lowestPoint = findLowestPoint(points);
   return [
     `${WINDOW_TITLES[window]} usage chart`,
     `First: ${describePoint(points[0], clock)}`,
