@@ -1,18 +1,25 @@
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "@assets/layout";
 
+/** Stays at the bottom of a screen, and scrolls only if large text makes it too tall. */
 const ScreenFooter = ({ children }) => {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.footer, { marginBottom: insets.bottom }]}
+      contentContainerStyle={styles.content}
+    >
       {children}
-    </View>
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: "60%" },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
 
 export default ScreenFooter;

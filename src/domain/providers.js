@@ -14,8 +14,7 @@ export const getAccountTitle = ({ provider, name }) =>
 
 /** What to expect on each provider's login page. */
 export const LOGIN_HINTS = {
-  claude:
-    "Continue with your email. If Claude emails you a link, copy it and paste it in Leeway.",
+  claude: "Continue with your email. If you get a link, paste it in Leeway.",
   chatgpt:
     "Leeway shows Codex limits; chat messages aren't counted. Sign in with your email, not with Google.",
   gemini:

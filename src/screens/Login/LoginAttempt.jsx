@@ -8,7 +8,8 @@ import { useCloseOnBack } from "@hooks/useCloseOnBack";
 import { useServices } from "@hooks/useServices";
 import { getUrlHost } from "@utils/url";
 import HelpSheet from "./HelpSheet";
-import LoginFooter from "./LoginFooter";
+import LoginFailure from "./LoginFailure";
+import LoginHint from "./LoginHint";
 import LoginPage from "./LoginPage";
 import PasteLinkSheet from "./PasteLinkSheet";
 import StepSheet from "./StepSheet";
@@ -109,13 +110,19 @@ const LoginAttempt = ({ target, onSaved, onRestart }) => {
         onCookiesRead={handleCookiesRead}
         onRestart={onRestart}
       />
-      <LoginFooter
-        provider={provider}
-        failureReason={step.reason}
-        onPasteLink={source.parseLoginLink && (() => setSheetName("link"))}
-        onRetry={() => captureLogin()}
-        onRestart={onRestart}
-      />
+      {step.name === "browsing" && (
+        <LoginHint
+          provider={provider}
+          onPasteLink={source.parseLoginLink && (() => setSheetName("link"))}
+        />
+      )}
+      {step.name === "failed" && (
+        <LoginFailure
+          reason={step.reason}
+          onRetry={() => captureLogin()}
+          onRestart={onRestart}
+        />
+      )}
     </Screen>
   );
 };
