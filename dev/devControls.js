@@ -1,4 +1,5 @@
 import { refreshClock } from "@redux/thunks/lifecycleThunks";
+import { reportFontScale, scaleRenderedText } from "./fontScale";
 import { buildScenario } from "./scenarios/buildScenario";
 
 const parseTime = (isoTime) => {
@@ -48,6 +49,11 @@ export const createDevControls = (device) => {
     set24HourClock: (uses24HourClock) => {
       getServices().systemSettings.set24HourClock(uses24HourClock);
       getStore().dispatch(refreshClock());
+    },
+    applyFontScale: async (fontScale) => {
+      reportFontScale(fontScale);
+      await waitForRender();
+      scaleRenderedText(fontScale);
     },
     setOnline: (isOnline) => getServices().networkMonitor.setOnline(isOnline),
     // The user leaves the app to change a permission in the system settings.

@@ -1,0 +1,62 @@
+/** Opens a tab, and presses the button named `controlName` if there is one. */
+const buildTabState = (scenario, tabName, controlName) => ({
+  scenario,
+  runSteps: async (app) => {
+    await app.openTab(tabName);
+    if (controlName) {
+      await app.pressControl(controlName);
+    }
+  },
+});
+
+module.exports = {
+  "resets-empty": buildTabState("empty", "Resets"),
+  "resets-typical": buildTabState("typical", "Resets"),
+  "resets-all-statuses": buildTabState("all_statuses", "Resets"),
+  "resets-nine-accounts": buildTabState("max_accounts", "Resets"),
+  "settings-toggles": buildTabState("typical", "Settings"),
+  "settings-permission-denied": {
+    runSteps: async (app) => {
+      await app.callControl("setNotificationPermission", "denied");
+      await app.openTab("Settings");
+    },
+  },
+  "settings-favorites-no-accounts": buildTabState(
+    "empty",
+    "Settings",
+    "Favorites",
+  ),
+  "settings-favorites-none-starred": buildTabState(
+    "acceptance",
+    "Settings",
+    "Favorites",
+  ),
+  "settings-favorites-starred": buildTabState(
+    "max_accounts",
+    "Settings",
+    "Favorites",
+  ),
+  "settings-favorites-dragging": {
+    runSteps: async ({ page, openTab, pressControl }) => {
+      await openTab("Settings");
+      await pressControl("Favorites");
+      const { x, y } = await page
+        .getByLabel("Reorder Claude Work")
+        .boundingBox();
+      await page.mouse.move(x + 20, y + 20);
+      await page.mouse.down();
+      await page.mouse.move(x + 20, y + 70, { steps: 10 });
+    },
+  },
+  "settings-gauge-account": buildTabState(
+    "typical",
+    "Settings",
+    "Gauge account",
+  ),
+  "settings-privacy": buildTabState("typical", "Settings", "Privacy"),
+  "settings-integrations": buildTabState(
+    "typical",
+    "Settings",
+    "Unofficial integrations",
+  ),
+};
