@@ -8,14 +8,19 @@ const SCHEMA_VERSION = 1;
 // isValidRow checks the rows, so that one damaged row does not discard the others.
 const HistoryRecords = v.object({ rows: v.custom(Array.isArray) });
 
-// A row is [fetchedAt, fiveLeft, fiveResetsAt, weekLeft, weekResetsAt].
-const ROW_LENGTH = 5;
+const isValidLimit = (leftPercent, resetsAt) =>
+  leftPercent === null ||
+  (Number.isFinite(leftPercent) &&
+    leftPercent >= 0 &&
+    leftPercent <= 100 &&
+    (resetsAt === null || Number.isFinite(resetsAt)));
 
+// A row is [fetchedAt, fiveLeft, fiveResetsAt, weekLeft, weekResetsAt].
 const isValidRow = (row) =>
   Array.isArray(row) &&
-  row.length === ROW_LENGTH &&
-  row[0] !== null &&
-  row.every((value) => value === null || Number.isFinite(value));
+  Number.isFinite(row[0]) &&
+  isValidLimit(row[1], row[2]) &&
+  isValidLimit(row[3], row[4]);
 
 const encodeRow = ({ fetchedAt, five_hour: five, weekly: week }) => [
   fetchedAt,

@@ -101,6 +101,7 @@ test("a launch deletes the history of an unknown account, and no other key", asy
 
 test("a damaged row does not hide the other rows", async () => {
   const rows = [
+    [NOW - 2 * HOUR_MS, 800, null, 80, null],
     [NOW - HOUR_MS, "80"],
     [NOW, 80, null, 80, null],
   ];
