@@ -78,7 +78,11 @@ const Sheet = ({ title, body, onClose, children }) => {
             { paddingBottom: insets.bottom + spacing.lg },
           ]}
         >
-          {body && <AppText color="secondaryText">{body}</AppText>}
+          {body && (
+            <AppText color="secondaryText" style={styles.body}>
+              {body}
+            </AppText>
+          )}
           {children}
         </ScrollView>
       </Animated.View>
@@ -107,6 +111,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   title: { flex: 1 },
+  body: { marginBottom: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: 20 },
 });
 

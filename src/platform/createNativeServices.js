@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Linking, Platform } from "react-native";
 import { uses24HourClock } from "react-native-localize";
 import { createHttpClient } from "@api/httpClient";
@@ -6,6 +5,7 @@ import { createUsageSources } from "@api/usageSources";
 import { createAppLifecycle } from "./appLifecycle";
 import { credentialStore } from "./credentialStore";
 import { haptics } from "./haptics";
+import { createKeyValueStore } from "./keyValueStore";
 import { createNetworkMonitor } from "./networkMonitor";
 import { createNotifier } from "./notifications/notifier";
 import { createPlatformServices } from "./platformServices";
@@ -21,6 +21,7 @@ const LazyLoginView = (props) => {
 export const createNativeServices = () => {
   const clock = { getTime: () => Date.now() };
   const appLifecycle = createAppLifecycle();
+  const keyValueStore = createKeyValueStore();
 
   return {
     platformName: Platform.OS,
@@ -29,8 +30,8 @@ export const createNativeServices = () => {
       clock,
     }),
     credentialStore,
-    keyValueStore: AsyncStorage,
-    notifier: createNotifier({ clock, keyValueStore: AsyncStorage }),
+    keyValueStore,
+    notifier: createNotifier({ clock, keyValueStore }),
     networkMonitor: createNetworkMonitor(appLifecycle),
     appLifecycle,
     clock,

@@ -12,7 +12,7 @@ import { syncAccounts } from "@redux/thunks/syncThunks";
 const MESSAGES = {
   unreadable: {
     title: "Couldn't open your data",
-    body: "This phone's storage didn't respond. Nothing was changed.",
+    body: "This phone's storage didn't respond. Nothing was changed. If it keeps happening, quit Leeway and open it again.",
   },
   invalid: {
     title: "Your saved data is damaged",

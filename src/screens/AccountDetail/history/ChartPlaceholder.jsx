@@ -15,7 +15,7 @@ const MESSAGES = {
   },
   failed: {
     title: "Couldn't open the history",
-    body: "Leeway will try again after the next sync.",
+    body: "Your current values aren't affected.",
   },
 };
 
