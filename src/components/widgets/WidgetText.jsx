@@ -21,6 +21,7 @@ const WidgetText = ({
     color={color}
     style={[
       {
+        flexShrink: 0,
         fontSize: size,
         lineHeight: Math.round(size * 1.22),
         fontWeight: VARIANTS[variant].fontWeight,

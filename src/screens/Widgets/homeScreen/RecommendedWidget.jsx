@@ -5,6 +5,7 @@ import PercentText from "@components/PercentText";
 import AgeText from "@components/widgets/AgeText";
 import LiveText from "@components/widgets/LiveText";
 import Placeholder from "@components/widgets/Placeholder";
+import { useIsNarrowWindow } from "@components/widgets/useIsNarrowWindow";
 import { accentColors } from "@components/widgets/widgetColors";
 import {
   formatAvailability,
@@ -22,6 +23,7 @@ import { WINDOW_METER_LABELS } from "@domain/windows";
 import { ColorsContext } from "@hooks/useColors";
 
 const RecommendedWidget = ({ name, entry, isAndroid }) => {
+  const isNarrowWindow = useIsNarrowWindow();
   const { account, isExhausted, title, note } = getRecommendationContent(entry);
   const frameProps = {
     name,
@@ -37,6 +39,8 @@ const RecommendedWidget = ({ name, entry, isAndroid }) => {
   }
 
   const { left, window } = getWidgetLimit(account);
+  // The value gives up height to the note and the age.
+  const valueSize = (note ? 34 : 48) - (account.showsAge ? 8 : 0);
   const exhaustedCaption = isAndroid ? "Next refill" : "Next available";
   return (
     <ColorsContext value={accentColors}>
@@ -46,12 +50,12 @@ const RecommendedWidget = ({ name, entry, isAndroid }) => {
           {isExhausted ? (
             <LiveText
               variant="title"
-              size={17}
+              size={isNarrowWindow ? 15 : 17}
               numberOfLines={2}
               formatText={(clock) => formatAvailability(entry, clock)}
             />
           ) : (
-            <PercentText left={left} size={note ? 36 : 48} />
+            <PercentText left={left} size={valueSize} />
           )}
         </View>
         <WidgetText>
