@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import AppText from "../AppText";
 
 const VARIANTS = {
@@ -20,8 +21,8 @@ const WidgetText = ({
     numberOfLines={1}
     color={color}
     style={[
+      styles.text,
       {
-        flexShrink: 0,
         fontSize: size,
         lineHeight: Math.round(size * 1.22),
         fontWeight: VARIANTS[variant].fontWeight,
@@ -31,5 +32,9 @@ const WidgetText = ({
     {...textProps}
   />
 );
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 0 },
+});
 
 export default WidgetText;
