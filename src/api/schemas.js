@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-const MAX_LIST_LENGTH = 100;
+export const MAX_LIST_LENGTH = 100;
 const MAX_LABEL_LENGTH = 100;
 
 /** Reads an absent or invalid value as null, so its valid siblings are kept. */
@@ -16,12 +16,18 @@ export const createJsonSchema = (schema) =>
 export const parseJson = (schema, text) =>
   v.parse(createJsonSchema(schema), text, { abortEarly: true });
 
+/** Checks the length before any item: a 5 MB body can hold millions of them. */
+export const createBoundedArraySchema = (itemSchema) =>
+  v.pipe(
+    v.custom(Array.isArray),
+    v.maxLength(MAX_LIST_LENGTH),
+    v.array(itemSchema),
+  );
+
 /** A list of bounded length whose invalid items are dropped. */
 export const createListSchema = (itemSchema) =>
   v.pipe(
-    v.array(v.unknown()),
-    v.maxLength(MAX_LIST_LENGTH),
-    v.array(fallBackToNull(itemSchema)),
+    createBoundedArraySchema(fallBackToNull(itemSchema)),
     v.filterItems((item) => item !== null),
   );
 

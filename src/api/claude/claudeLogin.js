@@ -3,13 +3,14 @@ import { CLAUDE } from "@api/endpoints";
 import {
   LabelSchema,
   TextSchema,
+  createBoundedArraySchema,
   fallBackToNull,
   parseJson,
 } from "@api/schemas";
 import { parseUrl } from "@utils/url";
 import { assertClaudeSuccess } from "./claudeFailures";
 
-const OrganizationsSchema = v.array(
+const OrganizationsSchema = createBoundedArraySchema(
   v.object({
     // uuid becomes a segment of the usage path.
     uuid: v.pipe(LabelSchema, v.regex(/^[\w-]+$/)),

@@ -3,6 +3,7 @@ import {
   LabelSchema,
   NumberSchema,
   TimestampSchema,
+  createBoundedArraySchema,
   createListSchema,
   fallBackToNull,
   parseJson,
@@ -69,7 +70,7 @@ const NoLimitsSchema = v.pipe(
     five_hour: NullWindowSchema,
     seven_day: NullWindowSchema,
     limits: v.nullish(
-      v.array(
+      createBoundedArraySchema(
         v.union([
           v.null(),
           v.object({ percent: v.null() }),

@@ -2,6 +2,7 @@ import * as v from "valibot";
 import { ProviderError } from "@api/failures";
 import { findScriptTexts } from "@api/html";
 import {
+  MAX_LIST_LENGTH,
   TextSchema,
   TimestampSchema,
   createJsonSchema,
@@ -47,18 +48,25 @@ export const parsePageTokens = (html) => {
   return { xsrfToken, buildLabel, sessionId: readGlobalString(html, "FdrFJe") };
 };
 
-/** The page streams each GraphQL response as chunks that share an id. */
+/**
+ * The page streams each GraphQL response as chunks that share an id. Scripts and
+ * responses are limited in number, because each invalid one costs a SyntaxError.
+ */
 const readPreloadedResponses = (html) => {
-  const events = findScriptTexts(html, "data-bg3-relay-preload").flatMap(
-    (script) => parseOrNull(PreloadScriptSchema, script)?.events ?? [],
-  );
+  const events = findScriptTexts(html, "data-bg3-relay-preload")
+    .slice(0, MAX_LIST_LENGTH)
+    .flatMap(
+      (script) => parseOrNull(PreloadScriptSchema, script)?.events ?? [],
+    );
   const textsById = new Map();
   for (const { id, chunk } of events) {
     textsById.set(id, (textsById.get(id) ?? "") + chunk);
   }
-  return [...textsById.values()].map((text) =>
-    parseOrNull(createJsonSchema(v.unknown()), text.replace(/^\)]}'/, "")),
-  );
+  return [...textsById.values()]
+    .slice(0, MAX_LIST_LENGTH)
+    .map((text) =>
+      parseOrNull(createJsonSchema(v.unknown()), text.replace(/^\)]}'/, "")),
+    );
 };
 
 /** Searches at any depth, because the path to the pools differs between releases. */

@@ -3,6 +3,7 @@ import { GEMINI } from "@api/endpoints";
 import { ProviderError } from "@api/failures";
 import {
   PositiveSecondsSchema,
+  createBoundedArraySchema,
   createListSchema,
   fallBackToNull,
   parseJson,
@@ -51,7 +52,7 @@ const SignedOutErrorSchema = v.tuple([
 
 const PayloadSchema = v.tuple([
   fallBackToNull(v.number()),
-  v.array(v.unknown()),
+  createBoundedArraySchema(v.unknown()),
 ]);
 
 const NanosecondsSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1e9));
