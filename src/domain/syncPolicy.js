@@ -27,3 +27,9 @@ export const isSyncDue = (account, { isUserRequested }, now) => {
       now - account.lastAttemptAt >= getAutomaticInterval(account.failureCount))
   );
 };
+
+/** True if a sync from `startedAt` on was answered, or was skipped after a recent answer. */
+export const hasFreshUsage = ({ lastError, lastSyncAt }, startedAt) =>
+  lastError === null &&
+  lastSyncAt !== null &&
+  startedAt - lastSyncAt < MIN_INTERVAL_MS;

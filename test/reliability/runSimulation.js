@@ -81,6 +81,7 @@ const runStep = async (app, providers, step) => {
 
   return {
     syncResults,
+    failedFlushSteps: app.getState().session.failedFlushSteps,
     syncingUserIds: listSyncingUserIds(),
     timerCount: jest.getTimerCount(),
     usages: selectAccountUsages(app.getState()),

@@ -105,11 +105,11 @@ describe("in 30 days of faults", () => {
 
   test("every sync request completes, and leaves no fetch or timer running", () => {
     for (const {
-      syncResults,
+      failedFlushSteps,
       syncingUserIds,
       timerCount,
     } of simulation.steps) {
-      expect(syncResults).not.toContain(false);
+      expect(failedFlushSteps).toEqual([]);
       expect(syncingUserIds).toEqual([]);
       expect(timerCount).toBe(0);
     }

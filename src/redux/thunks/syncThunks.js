@@ -1,4 +1,4 @@
-import { isSyncDue } from "@domain/syncPolicy";
+import { hasFreshUsage, isSyncDue } from "@domain/syncPolicy";
 import { selectIsSyncing } from "../selectors";
 import { connectivityChanged } from "../slices/sessionSlice";
 import { fetchAccountUsage, retryCredentialWrites } from "./fetchThunks";
@@ -24,12 +24,14 @@ const fetchDueAccounts =
 
 /**
  * Fetches the due accounts (of `accountIds`, or all) in parallel, then flushes.
- * Resolves after the widget snapshot is published, to whether the flush succeeded.
+ * Resolves after the widget snapshot is published, to whether the flush succeeded with
+ * fresh values for at least one account. Siri and the watch report that result.
  */
 export const syncAccounts =
   ({ isUserRequested, accountIds }) =>
-  (dispatch, _getState, { networkMonitor, syncRequestEmitter }) =>
+  (dispatch, getState, { clock, networkMonitor, syncRequestEmitter }) =>
     syncRequestEmitter.runWithBackgroundTime(async () => {
+      const startedAt = clock.getTime();
       const isLoaded = await dispatch(loadState());
       const isOnline = await networkMonitor.checkOnline();
       dispatch(connectivityChanged(isOnline));
@@ -37,7 +39,11 @@ export const syncAccounts =
         await dispatch(fetchDueAccounts({ isUserRequested, accountIds }));
       }
       await dispatch(retryCredentialWrites());
-      return dispatch(flushChanges());
+      const isFlushed = await dispatch(flushChanges());
+      return (
+        isFlushed &&
+        getState().accounts.some((account) => hasFreshUsage(account, startedAt))
+      );
     });
 
 /** Syncs one account at the user's request. */
