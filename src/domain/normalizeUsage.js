@@ -1,6 +1,6 @@
 import { IDLE_PERCENT } from "./levels";
 import { MINUTE_MS, parseIsoTime } from "./time";
-import { WINDOW_DURATIONS_MS } from "./windows";
+import { WINDOW_ADJECTIVES, WINDOW_DURATIONS_MS, WINDOWS } from "./windows";
 
 const IDLE_RESET_TOLERANCE_MS = 2 * MINUTE_MS;
 
@@ -36,10 +36,20 @@ export const createSnapshots = (accountId, result, now) => {
   ];
 };
 
+/** One model can have a limit for each window, so a shared label gains the window's name. */
+const getDistinctLabel = ({ label, durationMs }, extraLimits) => {
+  const isShared =
+    extraLimits.filter((limit) => limit.label === label).length > 1;
+  const window = WINDOWS.find(
+    (name) => WINDOW_DURATIONS_MS[name] === durationMs,
+  );
+  return isShared && window ? `${label} (${WINDOW_ADJECTIVES[window]})` : label;
+};
+
 export const normalizeExtraLimits = (extraLimits, now) =>
   extraLimits
     .map((limit) => ({
-      label: limit.label,
+      label: getDistinctLabel(limit, extraLimits),
       scope: limit.scope ?? "model",
       ...normalizeLimit(limit, limit.durationMs ?? Infinity, now),
     }))

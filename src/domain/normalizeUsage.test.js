@@ -2,6 +2,7 @@ import { buildUsageResult, NOW } from "@test/support/builders";
 import { parseClockTime } from "@test/support/domainBuilders";
 import { createSnapshots, normalizeExtraLimits } from "./normalizeUsage";
 import { DAY_MS, HOUR_MS, SECOND_MS } from "./time";
+import { WINDOW_DURATIONS_MS } from "./windows";
 
 const normalizeFiveHourLimit = (options) =>
   createSnapshots("a1", buildUsageResult(options), NOW)[0];
@@ -102,6 +103,17 @@ describe("an extra limit", () => {
         resetsAt: parseClockTime("15:00"),
       },
     ]);
+  });
+
+  test("that shares its label is named by its window", () => {
+    const limits = Object.values(WINDOW_DURATIONS_MS).map((durationMs) => ({
+      ...OPUS_LIMIT,
+      durationMs,
+    }));
+
+    const labels = normalizeExtraLimits(limits, NOW).map(({ label }) => label);
+
+    expect(labels).toEqual(["Opus (5-hour)", "Opus (weekly)"]);
   });
 
   test("without a value is dropped", () => {
