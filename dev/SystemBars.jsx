@@ -2,7 +2,7 @@ import BatteryFull from "lucide-react-native/icons/battery-full";
 import Plane from "lucide-react-native/icons/plane";
 import Wifi from "lucide-react-native/icons/wifi";
 import { StyleSheet, Text, View } from "react-native";
-import { formatSystemClock } from "./systemTimeText";
+import { formatSystemTime } from "@components/widgets/widgetContent";
 import { useDeviceStatus } from "./useDeviceStatus";
 import { usePreviewColors } from "./usePreviewColors";
 
@@ -18,7 +18,7 @@ const SystemBars = ({ device, insets }) => {
       <View style={[styles.statusBar, { height: insets.top }]}>
         <View style={styles.statusGroup}>
           <Text style={[styles.time, { color: colors.text }]}>
-            {formatSystemClock(now, uses24HourClock)}
+            {formatSystemTime({ now, uses24HourClock })}
           </Text>
         </View>
         <View style={[styles.cutout, isIos && styles.dynamicIsland]} />

@@ -1,5 +1,5 @@
 import moment from "moment";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "./time";
+import { DAY_MS, HOUR_MS, MINUTE_MS, parseIsoTime } from "./time";
 
 // Providers' reset times vary by under a second, also across a minute boundary.
 const roundToMinute = (time) =>
@@ -85,4 +85,18 @@ export const formatUpcomingTime = (time, { now, uses24HourClock }) => {
   return getDayOffset(time, now) === 0
     ? clockText
     : `${formatWeekday(time)} ${clockText}`;
+};
+
+/** For a widget that cannot count down: "10:53 AM" within 24 hours, otherwise "Tue". */
+export const formatResetTime = (resetsAt, { now, uses24HourClock }) =>
+  resetsAt - now < DAY_MS
+    ? formatClockTime(resetsAt, uses24HourClock)
+    : formatWeekday(resetsAt);
+
+/** Formats a widget snapshot's fetchedAt: "9:39 AM" within 24 hours, otherwise "Jan 7". */
+export const formatFetchTime = (isoTime, { now, uses24HourClock }) => {
+  const fetchedAt = parseIsoTime(isoTime);
+  return now - fetchedAt < DAY_MS
+    ? formatClockTime(fetchedAt, uses24HourClock)
+    : formatDate(fetchedAt);
 };

@@ -13,3 +13,5 @@ export const WINDOW_ADJECTIVES = { five_hour: "5-hour", weekly: "weekly" };
 export const WINDOW_TITLES = { five_hour: "5-hour", weekly: "Weekly" };
 
 export const WINDOW_METER_LABELS = { five_hour: "5-hour", weekly: "Week" };
+
+export const SHORT_WINDOW_LABELS = { five_hour: "5h", weekly: "Wk" };

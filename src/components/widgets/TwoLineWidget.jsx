@@ -3,15 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { PROVIDER_ICONS } from "@assets/providerIcons";
 import { formatPercent } from "@domain/usageText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
-import { WINDOWS } from "@domain/windows";
+import { WINDOWS, SHORT_WINDOW_LABELS } from "@domain/windows";
 import AppIcon from "../AppIcon";
 import AgeText from "./AgeText";
 import LiveText from "./LiveText";
-import {
-  formatLimitCaption,
-  getDisplayName,
-  SHORT_WINDOW_LABELS,
-} from "./widgetContent";
+import { formatLimitCaption, getDisplayName } from "./widgetContent";
 import { widgetStyles } from "./widgetStyles";
 import WidgetText from "./WidgetText";
 

@@ -1,6 +1,6 @@
 import moment from "moment";
 import { PROVIDER_NAMES } from "@domain/providers";
-import { DAY_MS, HOUR_MS, parseIsoTime } from "@domain/time";
+import { HOUR_MS, parseIsoTime } from "@domain/time";
 import {
   formatAge,
   formatClockTime,
@@ -8,13 +8,13 @@ import {
   formatDuration,
   formatWeekday,
   getDayOffset,
+  formatResetTime,
 } from "@domain/timeText";
 import { formatPercent, joinParts, NO_VALUE } from "@domain/usageText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
+import { SHORT_WINDOW_LABELS } from "@domain/windows";
 
 // The text follows ios/LeewayKit and, with `isAndroid`, src/platform/android/widgets.
-
-export const SHORT_WINDOW_LABELS = { five_hour: "5h", weekly: "Wk" };
 
 export const findAccount = (entry, accountId) =>
   entry.accounts.find(({ id }) => id === accountId);
@@ -63,13 +63,6 @@ export const showsOldestAge = ({ accounts, oldestFetchedAt }) =>
 export const formatFetchAge = (fetchedAt, { now }) =>
   formatAge(now - parseIsoTime(fetchedAt));
 
-export const formatFetchTime = (fetchedAt, { now, uses24HourClock }) => {
-  const time = parseIsoTime(fetchedAt);
-  return now - time < DAY_MS
-    ? formatClockTime(time, uses24HourClock)
-    : formatDate(time);
-};
-
 /** "1:12:00" or "26:00" for the 5-hour window, "2d 6h" for the weekly one. */
 export const formatCountdown = ({ window, resetsAt }, { now }) => {
   const durationMs = resetsAt - now;
@@ -99,22 +92,20 @@ export const formatLimitCaption = (
 /** Returns a clock time, a day, "Refilled" or "". */
 export const formatReset = (
   { window, resetsAt, isRefilled },
-  { now, uses24HourClock },
+  clock,
   isAndroid,
 ) => {
   if (!resetsAt) {
     return isRefilled ? "Refilled" : "";
   }
-  const dayOffset = getDayOffset(resetsAt, now);
-  const showsClockTime = isAndroid
-    ? resetsAt - now < DAY_MS
-    : window === "five_hour" || dayOffset === 0;
-  if (showsClockTime) {
-    return formatClockTime(resetsAt, uses24HourClock);
+  if (isAndroid) {
+    return formatResetTime(resetsAt, clock);
   }
-  return isAndroid || dayOffset < 7
-    ? formatWeekday(resetsAt)
-    : formatDate(resetsAt);
+  const dayOffset = getDayOffset(resetsAt, clock.now);
+  if (window === "five_hour" || dayOffset === 0) {
+    return formatClockTime(resetsAt, clock.uses24HourClock);
+  }
+  return dayOffset < 7 ? formatWeekday(resetsAt) : formatDate(resetsAt);
 };
 
 /** When an exhausted account is usable again: "10:53 AM" today, otherwise "Tue 10:53 AM". */

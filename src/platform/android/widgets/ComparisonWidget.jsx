@@ -1,13 +1,13 @@
 import { FlexWidget } from "react-native-android-widget";
 import { formatPercent, joinParts } from "@domain/usageText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
+import { SHORT_WINDOW_LABELS } from "@domain/windows";
 import AccountList from "./AccountList";
 import AccountName from "./AccountName";
 import AccountNote from "./AccountNote";
 import Label from "./Label";
 import Meter from "./Meter";
 import { FILL_WIDTH_STYLE, ROW_STYLE } from "./widgetLayout";
-import { SHORT_WINDOW_LABELS } from "./widgetText";
 
 const MIN_ROW_HEIGHT = 26;
 const VALUE_WIDTH = 42;

@@ -2,14 +2,18 @@ import { FlexWidget } from "react-native-android-widget";
 import { METERED_PRODUCTS } from "@domain/providers";
 import { formatPercent, joinParts } from "@domain/usageText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
-import { WINDOW_METER_LABELS, WINDOWS } from "@domain/windows";
+import {
+  WINDOW_METER_LABELS,
+  WINDOWS,
+  SHORT_WINDOW_LABELS,
+} from "@domain/windows";
+import { formatResetTime } from "@domain/timeText";
 import AccountList from "./AccountList";
 import AccountName from "./AccountName";
 import AccountNote from "./AccountNote";
 import Label from "./Label";
 import Meter from "./Meter";
 import { FILL_WIDTH_STYLE, ROW_STYLE } from "./widgetLayout";
-import { formatResetTime, SHORT_WINDOW_LABELS } from "./widgetText";
 
 const MIN_ROW_HEIGHT = 54;
 const MIN_WIDTH_FOR_FULL_LABELS = 300;

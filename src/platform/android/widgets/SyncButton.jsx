@@ -1,18 +1,15 @@
 import { FlexWidget } from "react-native-android-widget";
-import { parseIsoTime } from "@domain/time";
+import { formatFetchTime } from "@domain/timeText";
 import { SYNC_ACTION } from "./clickActions";
 import Icon from "./Icon";
 import Label from "./Label";
 import { TOUCH_TARGET_SIZE, WIDGET_PADDING } from "./widgetLayout";
-import { formatFetchTime } from "./widgetText";
 
 const getStatusText = (fetchedAt, context) => {
   if (context.isSyncing) {
     return "Syncing…";
   }
-  return fetchedAt
-    ? formatFetchTime(parseIsoTime(fetchedAt), context)
-    : "No data";
+  return fetchedAt ? `As of ${formatFetchTime(fetchedAt, context)}` : "No data";
 };
 
 const SyncButton = ({ context, fetchedAt }) => {

@@ -1,10 +1,9 @@
 import { getAccountTitle } from "@domain/providers";
 import { parseIsoTime } from "@domain/time";
-import { formatDayAndTime } from "@domain/timeText";
+import { formatDayAndTime, formatResetTime } from "@domain/timeText";
 import { NO_VALUE } from "@domain/usageText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
-import { WINDOW_METER_LABELS } from "@domain/windows";
-import { formatResetTime, SHORT_WINDOW_LABELS } from "./widgetText";
+import { WINDOW_METER_LABELS, SHORT_WINDOW_LABELS } from "@domain/windows";
 
 const describeAvailable = (account) => {
   const { left, window } = getWidgetLimit(account);

@@ -2,17 +2,18 @@ import { StyleSheet, View } from "react-native";
 import UsageBar from "@components/UsageBar";
 import AccountLabel from "@components/widgets/AccountLabel";
 import LiveText from "@components/widgets/LiveText";
-import {
-  formatReset,
-  SHORT_WINDOW_LABELS,
-} from "@components/widgets/widgetContent";
+import { formatReset } from "@components/widgets/widgetContent";
 import { useIsNarrowWindow } from "@components/widgets/useIsNarrowWindow";
 import { widgetStyles } from "@components/widgets/widgetStyles";
 import WidgetText from "@components/widgets/WidgetText";
 import { METERED_PRODUCTS } from "@domain/providers";
 import { formatPercent, joinParts } from "@domain/usageText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
-import { WINDOW_METER_LABELS, WINDOWS } from "@domain/windows";
+import {
+  WINDOW_METER_LABELS,
+  WINDOWS,
+  SHORT_WINDOW_LABELS,
+} from "@domain/windows";
 import ListWidget from "./ListWidget";
 
 const MEDIUM_SIZE_CAPACITY = 2;

@@ -6,12 +6,12 @@ import LiveText from "@components/widgets/LiveText";
 import {
   formatLimitCaption,
   getGaugeAccount,
-  SHORT_WINDOW_LABELS,
 } from "@components/widgets/widgetContent";
 import WidgetFrame from "@components/widgets/WidgetFrame";
 import { describeAccount } from "@components/widgets/widgetLabels";
 import { widgetStyles } from "@components/widgets/widgetStyles";
 import { getWidgetLimit } from "@domain/widgetTimeline";
+import { SHORT_WINDOW_LABELS } from "@domain/windows";
 
 const GaugeWidget = ({ name, entry }) => {
   const account = getGaugeAccount(entry);

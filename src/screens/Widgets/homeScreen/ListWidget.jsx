@@ -5,7 +5,6 @@ import LiveText from "@components/widgets/LiveText";
 import Placeholder from "@components/widgets/Placeholder";
 import {
   formatFetchAge,
-  formatFetchTime,
   showsOldestAge,
 } from "@components/widgets/widgetContent";
 import WidgetFrame from "@components/widgets/WidgetFrame";
@@ -16,6 +15,7 @@ import {
 import { widgetStyles } from "@components/widgets/widgetStyles";
 import WidgetText from "@components/widgets/WidgetText";
 import { joinParts } from "@domain/usageText";
+import { formatFetchTime } from "@domain/timeText";
 import OverflowBadge from "../OverflowBadge";
 
 const formatSyncTime = (entry, clock, isAndroid) => {

@@ -9,7 +9,6 @@ import { useIsNarrowWindow } from "@components/widgets/useIsNarrowWindow";
 import { accentColors } from "@components/widgets/widgetColors";
 import {
   formatAvailability,
-  formatFetchTime,
   getRecommendationContent,
 } from "@components/widgets/widgetContent";
 import WidgetFrame from "@components/widgets/WidgetFrame";
@@ -20,6 +19,7 @@ import { METERED_PRODUCTS, PROVIDER_NAMES } from "@domain/providers";
 import { joinParts } from "@domain/usageText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
 import { WINDOW_METER_LABELS } from "@domain/windows";
+import { formatFetchTime } from "@domain/timeText";
 import { ColorsContext } from "@hooks/useColors";
 
 const RecommendedWidget = ({ name, entry, isAndroid }) => {
