@@ -56,7 +56,7 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  control: { flexDirection: "row", paddingHorizontal: 2 },
+  control: { flexGrow: 1, flexDirection: "row", paddingHorizontal: 2 },
   track: {
     position: "absolute",
     top: 7,

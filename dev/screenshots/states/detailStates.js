@@ -32,6 +32,12 @@ module.exports = {
     "90 days",
     "radio",
   ]),
+  "detail-history-daily-ranges": buildDetailState(
+    "typical",
+    "Claude Work",
+    ["5-hour", "radio"],
+    ["30 days", "radio"],
+  ),
   "detail-expired": buildDetailState("all_statuses", "Claude Work"),
   "detail-error": buildDetailState("all_statuses", "ChatGPT Personal"),
   "detail-stale": buildDetailState("all_statuses", "Gemini Research"),

@@ -1,10 +1,10 @@
-/** Opens a tab, and presses the button named `controlName` if there is one. */
-const buildTabState = (scenario, tabName, controlName) => ({
+/** Opens a tab, and presses the control named `controlName` if there is one. */
+const buildTabState = (scenario, tabName, controlName, role) => ({
   scenario,
   runSteps: async (app) => {
     await app.openTab(tabName);
     if (controlName) {
-      await app.pressControl(controlName);
+      await app.pressControl(controlName, role);
     }
   },
 });
@@ -14,6 +14,22 @@ module.exports = {
   "resets-typical": buildTabState("typical", "Resets"),
   "resets-all-statuses": buildTabState("all_statuses", "Resets"),
   "resets-nine-accounts": buildTabState("max_accounts", "Resets"),
+  "widgets-home-screen": buildTabState("typical", "Widgets"),
+  "widgets-lock-screen": buildTabState(
+    "typical",
+    "Widgets",
+    "Lock Screen",
+    "radio",
+  ),
+  "widgets-watch": buildTabState("typical", "Widgets", "Watch", "radio"),
+  "widgets-how-to-add": buildTabState("typical", "Widgets", "How to add"),
+  "widgets-sample-data": buildTabState("empty", "Widgets"),
+  "widgets-all-statuses": buildTabState("all_statuses", "Widgets"),
+  "widgets-nine-accounts": buildTabState("max_accounts", "Widgets"),
+  "widgets-android": {
+    ...buildTabState("typical", "Widgets"),
+    platform: "android",
+  },
   "settings-toggles": buildTabState("typical", "Settings"),
   "settings-permission-denied": {
     runSteps: async (app) => {

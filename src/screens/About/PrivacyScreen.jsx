@@ -38,7 +38,7 @@ const PrivacyScreen = () => {
   return (
     <StatementPage
       title="Privacy"
-      summary="Leeway collects nothing about you."
+      summary="Leeway collects nothing."
       items={items}
     />
   );

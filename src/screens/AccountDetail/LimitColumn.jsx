@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { spacing } from "@assets/layout";
 import AppText from "@components/AppText";
 import Gauge from "@components/Gauge";
@@ -11,6 +11,8 @@ import {
 import { WINDOW_ADJECTIVES, WINDOW_TITLES } from "@domain/windows";
 import { useClockSelector } from "@hooks/useClockSelector";
 import { useScaledSize } from "@hooks/useScaledSize";
+
+const GAUGE_SIZE = 124;
 
 const describeReset = (usage, window, clock) => {
   const limit = usage.limits[window];
@@ -42,7 +44,8 @@ const describeReset = (usage, window, clock) => {
 };
 
 const LimitColumn = ({ usage, window }) => {
-  const gaugeSize = useScaledSize(124);
+  const gaugeSize = useScaledSize(GAUGE_SIZE);
+  const { fontScale } = useWindowDimensions();
   const { title, detail } = useClockSelector((clock) =>
     describeReset(usage, window, clock),
   );
@@ -54,7 +57,7 @@ const LimitColumn = ({ usage, window }) => {
       accessible
       role="group"
       aria-label={`${WINDOW_TITLES[window]} limit: ${valueText}${spellOutUnits(title)}, ${detail}`}
-      style={[styles.column, { flexBasis: gaugeSize }]}
+      style={[styles.column, { flexBasis: GAUGE_SIZE * fontScale }]}
     >
       <Gauge
         size={gaugeSize}
@@ -72,7 +75,7 @@ const LimitColumn = ({ usage, window }) => {
 };
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, alignItems: "center" },
+  column: { flexGrow: 1, flexShrink: 1, alignItems: "center" },
   text: { textAlign: "center" },
   title: { marginTop: spacing.sm },
 });

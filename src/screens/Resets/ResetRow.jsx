@@ -10,10 +10,12 @@ import AppIcon from "@components/AppIcon";
 import AppPressable from "@components/AppPressable";
 import AppText from "@components/AppText";
 import ProviderTile from "@components/ProviderTile";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { ROUTES } from "@navigation/routeNames";
 
 const ResetRow = ({ row }) => {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <AppPressable
       aria-label={row.accessibilityLabel}
@@ -22,7 +24,7 @@ const ResetRow = ({ row }) => {
       }
       style={styles.row}
     >
-      <ProviderTile provider={row.provider} size={34} />
+      <ProviderTile provider={row.provider} size={isNarrow ? 22 : 34} />
       <View style={styles.content}>
         <View style={styles.line}>
           <View style={styles.name}>
@@ -72,7 +74,7 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "space-between",
+    justifyContent: "flex-end",
     columnGap: spacing.sm,
   },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
@@ -80,6 +82,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
+    flexGrow: 1,
     flexShrink: 1,
   },
   limitText: { flexShrink: 1 },

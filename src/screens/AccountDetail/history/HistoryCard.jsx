@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   controls: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "space-between",
+    columnGap: 6,
     marginHorizontal: -spacing.xs,
   },
 });
