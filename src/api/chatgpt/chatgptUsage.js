@@ -76,8 +76,6 @@ const NoLimitsSchema = v.pipe(
   v.minEntries(1),
 );
 
-const assertPlanWithoutLimits = ({ body }) => parseJson(NoLimitsSchema, body);
-
 const getResetTime = (slot, now) => {
   if (slot.reset_at !== null) {
     return slot.reset_at * SECOND_MS;
@@ -127,10 +125,11 @@ const getModelLimits = (usage, now) =>
 
 export const parseChatgptUsage = (response) => {
   assertUsageSuccess(response);
-  const usage = parseJson(UsageSchema, response.body);
+  const body = parseJson(v.unknown(), response.body);
+  const usage = v.parse(UsageSchema, body);
   const limits = listLimits(usage.rate_limit, response.receivedAt);
   if (limits.length === 0) {
-    assertPlanWithoutLimits(response);
+    v.assert(NoLimitsSchema, body);
   }
   const planLimits = limits
     .filter(({ window }) => !window)

@@ -84,8 +84,6 @@ const NoLimitsSchema = v.pipe(
   v.minEntries(1),
 );
 
-const assertPlanWithoutLimits = ({ body }) => parseJson(NoLimitsSchema, body);
-
 const findWindow = ({ limits }, kind) => {
   const limit = limits.find((entry) => entry.kind === kind);
   return limit && buildWindow(limit.percent, limit.resets_at);
@@ -129,11 +127,12 @@ const getCredits = ({ spend, extra_usage: extraUsage }) =>
 
 export const parseClaudeUsage = (response, planName) => {
   assertClaudeSuccess(response);
-  const usage = parseJson(UsageSchema, response.body);
+  const body = parseJson(v.unknown(), response.body);
+  const usage = v.parse(UsageSchema, body);
   const five = findWindow(usage, "session") ?? usage.five_hour;
   const week = findWindow(usage, "weekly_all") ?? usage.seven_day;
   if (!five && !week) {
-    assertPlanWithoutLimits(response);
+    v.assert(NoLimitsSchema, body);
   }
   return buildUsageResult({
     five,
