@@ -56,13 +56,21 @@ export const getDayOffset = (time, now) =>
       DAY_MS,
   );
 
+// Seven days away, the weekday would be today's.
+const isWeekdayUnambiguous = (time, now) =>
+  Math.abs(getDayOffset(time, now)) < 7;
+
+export const formatWeekdayOrDate = (time, now) =>
+  isWeekdayUnambiguous(time, now) ? formatWeekday(time) : formatDate(time);
+
 const formatDay = (time, now) => {
   const dayOffset = getDayOffset(time, now);
   if (Math.abs(dayOffset) <= 1) {
     return ["Yesterday", "Today", "Tomorrow"][dayOffset + 1];
   }
-  // Seven days away, the weekday would be today's.
-  return Math.abs(dayOffset) < 7 ? formatWeekday(time) : `${formatDate(time)},`;
+  return isWeekdayUnambiguous(time, now)
+    ? formatWeekday(time)
+    : `${formatDate(time)},`;
 };
 
 /** "Today 10:53 AM", "Tue 9:41 AM", "Jan 15, 16:00". */
@@ -84,14 +92,14 @@ export const formatUpcomingTime = (time, { now, uses24HourClock }) => {
   const clockText = `at ${formatClockTime(time, uses24HourClock)}`;
   return getDayOffset(time, now) === 0
     ? clockText
-    : `${formatWeekday(time)} ${clockText}`;
+    : `${formatWeekdayOrDate(time, now)} ${clockText}`;
 };
 
 /** For a widget that cannot count down: "10:53 AM" within 24 hours, otherwise "Tue". */
 export const formatResetTime = (resetsAt, { now, uses24HourClock }) =>
   resetsAt - now < DAY_MS
     ? formatClockTime(resetsAt, uses24HourClock)
-    : formatWeekday(resetsAt);
+    : formatWeekdayOrDate(resetsAt, now);
 
 /** Formats a widget snapshot's fetchedAt: "9:39 AM" within 24 hours, otherwise "Jan 7". */
 export const formatFetchTime = (isoTime, { now, uses24HourClock }) => {

@@ -4,9 +4,8 @@ import { HOUR_MS, parseIsoTime } from "@domain/time";
 import {
   formatAge,
   formatClockTime,
-  formatDate,
   formatDuration,
-  formatWeekday,
+  formatWeekdayOrDate,
   getDayOffset,
   formatResetTime,
 } from "@domain/timeText";
@@ -101,11 +100,9 @@ export const formatReset = (
   if (isAndroid) {
     return formatResetTime(resetsAt, clock);
   }
-  const dayOffset = getDayOffset(resetsAt, clock.now);
-  if (window === "five_hour" || dayOffset === 0) {
-    return formatClockTime(resetsAt, clock.uses24HourClock);
-  }
-  return dayOffset < 7 ? formatWeekday(resetsAt) : formatDate(resetsAt);
+  return window === "five_hour" || getDayOffset(resetsAt, clock.now) === 0
+    ? formatClockTime(resetsAt, clock.uses24HourClock)
+    : formatWeekdayOrDate(resetsAt, clock.now);
 };
 
 /** When an exhausted account is usable again: "10:53 AM" today, otherwise "Tue 10:53 AM". */
@@ -120,7 +117,7 @@ export const formatAvailability = (
   const clockText = formatClockTime(time, uses24HourClock);
   return getDayOffset(time, now) === 0
     ? clockText
-    : `${formatWeekday(time)} ${clockText}`;
+    : `${formatWeekdayOrDate(time, now)} ${clockText}`;
 };
 
 /** The current time as the Lock Screen and the watch show it, with no AM or PM. */

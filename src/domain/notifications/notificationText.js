@@ -5,7 +5,7 @@ import {
   PROVIDER_NAMES,
 } from "../providers";
 import { getRecommendation } from "../recommendation";
-import { formatClockTime, formatWeekday } from "../timeText";
+import { formatClockTime, formatWeekdayOrDate } from "../timeText";
 import { WINDOW_ADJECTIVES, WINDOW_TITLES } from "../windows";
 
 const getLimitTitle = ({ provider }, window) =>
@@ -13,7 +13,7 @@ const getLimitTitle = ({ provider }, window) =>
     .filter(Boolean)
     .join(" ");
 
-const describeRefill = (usage, window, uses24HourClock) => {
+const describeRefill = (usage, window, { now, uses24HourClock }) => {
   const refillText = `${getAccountTitle(usage)} has its ${WINDOW_ADJECTIVES[window]} limit back`;
   if (window === "weekly" || !usage.isWeekExhausted) {
     return `${refillText}.`;
@@ -22,7 +22,7 @@ const describeRefill = (usage, window, uses24HourClock) => {
   const resetText =
     resetsAt === null
       ? ""
-      : ` until ${formatWeekday(resetsAt)} ${formatClockTime(resetsAt, uses24HourClock)}`;
+      : ` until ${formatWeekdayOrDate(resetsAt, now)} ${formatClockTime(resetsAt, uses24HourClock)}`;
   return `${refillText}, but the weekly limit is used up${resetText}.`;
 };
 
@@ -56,7 +56,7 @@ export const getNotificationText = (
     case "refill":
       return {
         title: `${getLimitTitle(usage, window)} refilled`,
-        body: describeRefill(usage, window, uses24HourClock),
+        body: describeRefill(usage, window, { now: fireAt, uses24HourClock }),
       };
     case "low_quota":
       return {
