@@ -42,6 +42,8 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
             >
               <AppText
                 variant="captionStrong"
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 color={isSelected ? "text" : "trackText"}
                 maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
               >
@@ -65,7 +67,7 @@ const styles = StyleSheet.create({
     right: 0,
     borderRadius: radii.pill,
   },
-  option: { flexGrow: 1, paddingVertical: 9 },
+  option: { flexGrow: 1, flexShrink: 1, paddingVertical: 9 },
   segment: {
     alignItems: "center",
     paddingHorizontal: 9,

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { STATE_KEY } from "@redux/persistence/recordKeys";
 import {
   buildScenarioAccount,
+  createAndroidServices,
   launchApp,
   pressSystemBack,
   relaunchApp,
@@ -19,11 +20,14 @@ import {
 const INVALID_DOCUMENT = '{"schemaVersion":1,"accounts":';
 const NEWER_DOCUMENT = '{"schemaVersion":99}';
 
-const startWithAccount = () =>
-  startTestApp({ accounts: [buildScenarioAccount("claude", "Work")] });
+const startWithAccount = (services) =>
+  startTestApp(
+    { accounts: [buildScenarioAccount("claude", "Work")] },
+    services,
+  );
 
-const launchWithDocument = async (text) => {
-  const app = await startWithAccount();
+const launchWithDocument = async (text, services) => {
+  const app = await startWithAccount(services);
   await app.services.keyValueStore.setItem(STATE_KEY, text);
   await relaunchApp(app);
   return app;
@@ -84,7 +88,10 @@ describe("unreadable data", () => {
   ])(
     "is kept when %s closes the confirmation",
     async (_description, closeSheet) => {
-      const { services } = await launchWithDocument(INVALID_DOCUMENT);
+      const { services } = await launchWithDocument(
+        INVALID_DOCUMENT,
+        createAndroidServices(),
+      );
       await pressButton("Start over");
 
       await closeSheet();

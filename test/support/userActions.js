@@ -11,13 +11,13 @@ const ACCOUNT_LABEL_PATTERN = /^(Claude|ChatGPT|Gemini) [^,]+, /;
 
 /** `title` is the provider and the name: "Claude Work". */
 export const getCard = (title) =>
-  screen.getByLabelText(new RegExp(`^${title}, `));
+  screen.getByRole("button", { name: new RegExp(`^${title}, `) });
 
 /** Returns the accessibility labels of the visible cards or reset rows, in order. */
 export const listAccountLabels = () =>
   screen
     .queryAllByLabelText(ACCOUNT_LABEL_PATTERN)
-    .map(({ props }) => props.accessibilityLabel);
+    .map(({ props }) => props["aria-label"]);
 
 export const listCardTitles = () =>
   listAccountLabels().map((label) => label.split(",")[0]);

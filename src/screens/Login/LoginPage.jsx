@@ -16,13 +16,19 @@ import { useServices } from "@hooks/useServices";
 import { selectIsOnline } from "@redux/selectors";
 
 /** The provider's page. Messages cover it instead of replacing it, since an unmount clears its web data. */
-const LoginPage = ({ provider, stepName, onRestart, ...loginViewProps }) => {
+const LoginPage = ({
+  provider,
+  url,
+  stepName,
+  onRestart,
+  ...loginViewProps
+}) => {
   const colors = useColors();
   const { LoginView } = useServices();
   const { credentialStore } = useDeviceTerms();
   const isOnline = useSelector(selectIsOnline);
   const [isLoading, setIsLoading] = useState(true);
-  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const [failedUrl, setFailedUrl] = useState(null);
   const providerName = PROVIDER_NAMES[provider];
 
   const renderMessage = () => {
@@ -57,7 +63,7 @@ const LoginPage = ({ provider, stepName, onRestart, ...loginViewProps }) => {
       );
     }
     return (
-      hasLoadFailed && (
+      failedUrl === url && (
         <EmptyState
           icon={CloudOff}
           title="Couldn't load the page"
@@ -84,8 +90,9 @@ const LoginPage = ({ provider, stepName, onRestart, ...loginViewProps }) => {
       >
         <LoginView
           provider={provider}
+          url={url}
           onLoadingChange={setIsLoading}
-          onLoadError={() => setHasLoadFailed(true)}
+          onLoadError={() => setFailedUrl(url)}
           {...loginViewProps}
         />
       </View>

@@ -3,11 +3,11 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 import { spacing } from "@assets/layout";
-import AppPressable from "@components/AppPressable";
 import AppText from "@components/AppText";
 import Card from "@components/Card";
 import Gauge from "@components/Gauge";
 import PillButton from "@components/PillButton";
+import SummaryButton from "@components/SummaryButton";
 import { getAccountTitle } from "@domain/providers";
 import { useDeepSelector } from "@hooks/useDeepSelector";
 import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
@@ -43,8 +43,8 @@ const AccountCard = ({ accountId }) => {
 
   return (
     <Card>
-      <AppPressable
-        aria-label={content.accessibilityLabel}
+      <SummaryButton
+        summary={content.accessibilityLabel}
         accessibilityActions={[
           { name: "sync", label: "Sync now" },
           {
@@ -74,7 +74,7 @@ const AccountCard = ({ accountId }) => {
             )}
           </View>
         </View>
-      </AppPressable>
+      </SummaryButton>
       {content.status === "expired" && (
         <PillButton
           title="Sign in again"

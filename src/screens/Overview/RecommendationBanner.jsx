@@ -7,6 +7,7 @@ import AppIcon from "@components/AppIcon";
 import AppPressable from "@components/AppPressable";
 import AppText from "@components/AppText";
 import PercentText from "@components/PercentText";
+import SummaryButton from "@components/SummaryButton";
 import { useColors } from "@hooks/useColors";
 import { useDeepSelector } from "@hooks/useDeepSelector";
 import { ROUTES } from "@navigation/routeNames";
@@ -33,8 +34,8 @@ const RecommendationBanner = () => {
       testID="recommendation-banner"
       style={[styles.banner, { backgroundColor: colors.accent }]}
     >
-      <AppPressable
-        aria-label={getBannerLabel(content)}
+      <SummaryButton
+        summary={getBannerLabel(content)}
         disabled={!accountId}
         onPress={() => openAccount(accountId)}
         style={styles.recommendation}
@@ -80,7 +81,7 @@ const RecommendationBanner = () => {
             </AppText>
           </View>
         )}
-      </AppPressable>
+      </SummaryButton>
       {alternative && (
         <AppPressable
           onPress={() => openAccount(alternative.accountId)}

@@ -1,11 +1,13 @@
 import Database from "lucide-react-native/icons/database";
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { BackHandler } from "react-native";
 import { useDispatch } from "react-redux";
 import ConfirmationSheet from "@components/ConfirmationSheet";
 import EmptyState from "@components/EmptyState";
 import PillButton from "@components/PillButton";
 import Screen from "@components/Screen";
 import ScrollContent from "@components/ScrollContent";
+import { useServices } from "@hooks/useServices";
 import { resetAllData } from "@redux/thunks/lifecycleThunks";
 import { syncAccounts } from "@redux/thunks/syncThunks";
 
@@ -26,7 +28,23 @@ const MESSAGES = {
 
 const UnreadableDataScreen = ({ loadStatus }) => {
   const dispatch = useDispatch();
+  const { platformName } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  // This screen is outside the navigator, so useCloseOnBack cannot handle Android's back button.
+  useEffect(() => {
+    if (platformName !== "android" || !isConfirming) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      "hardwareBackPress",
+      () => {
+        setIsConfirming(false);
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [platformName, isConfirming]);
 
   const sheet = isConfirming && (
     <ConfirmationSheet

@@ -7,9 +7,9 @@ import { LEVEL_TEXT_COLORS } from "@assets/colors";
 import { spacing } from "@assets/layout";
 import AccountName from "@components/AccountName";
 import AppIcon from "@components/AppIcon";
-import AppPressable from "@components/AppPressable";
 import AppText from "@components/AppText";
 import ProviderTile from "@components/ProviderTile";
+import SummaryButton from "@components/SummaryButton";
 import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { ROUTES } from "@navigation/routeNames";
 
@@ -17,8 +17,8 @@ const ResetRow = ({ row }) => {
   const navigation = useNavigation();
   const isNarrow = useIsNarrowLayout();
   return (
-    <AppPressable
-      aria-label={row.accessibilityLabel}
+    <SummaryButton
+      summary={row.accessibilityLabel}
       onPress={() =>
         navigation.navigate(ROUTES.accountDetail, { accountId: row.accountId })
       }
@@ -59,7 +59,7 @@ const ResetRow = ({ row }) => {
           </AppText>
         )}
       </View>
-    </AppPressable>
+    </SummaryButton>
   );
 };
 
