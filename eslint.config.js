@@ -32,6 +32,7 @@ const ALLOWED_IMPORTS = {
   domain: [],
 };
 
+const ALIAS_NAMES = [...Object.keys(ALLOWED_IMPORTS), "dev", "test"];
 const TEST_FILES = ["**/*.test.{js,jsx}"];
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(
@@ -56,6 +57,7 @@ module.exports = [
       },
       "import/extensions": [".js", ".jsx"],
       "import/ignore": ["node_modules"],
+      "import/internal-regex": `^@(${ALIAS_NAMES.join("|")})/`,
     },
     rules: {
       curly: "error",
@@ -63,6 +65,10 @@ module.exports = [
       "import/named": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-duplicates": "error",
+      "import/order": [
+        "error",
+        { groups: ["builtin", "external", "internal", "parent", "sibling"] },
+      ],
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "prefer-const": "error",
     },

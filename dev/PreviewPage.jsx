@@ -41,10 +41,10 @@ const PreviewPage = ({ device, devControls, children }) => {
   );
 };
 
-export default PreviewPage;
-
 const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: "row", justifyContent: "center", gap: 40 },
   screen: { overflow: "hidden" },
   framedScreen: { borderRadius: 52 },
 });
+
+export default PreviewPage;

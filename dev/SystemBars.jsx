@@ -32,8 +32,6 @@ const SystemBars = ({ device, insets }) => {
   );
 };
 
-export default SystemBars;
-
 const styles = StyleSheet.create({
   overlay: { justifyContent: "space-between", pointerEvents: "none" },
   statusBar: { flexDirection: "row", alignItems: "center" },
@@ -60,3 +58,5 @@ const styles = StyleSheet.create({
     borderRadius: 3,
   },
 });
+
+export default SystemBars;

@@ -33,8 +33,6 @@ const ButtonGroup = ({ buttons }) => {
   );
 };
 
-export default ButtonGroup;
-
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   button: {
@@ -48,3 +46,5 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   label: { fontSize: 13, fontWeight: "500" },
 });
+
+export default ButtonGroup;

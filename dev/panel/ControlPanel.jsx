@@ -64,11 +64,11 @@ const ControlPanel = ({ device, devControls, verticalMargin }) => {
   );
 };
 
-export default ControlPanel;
-
 const styles = StyleSheet.create({
   panel: { flexGrow: 0 },
   content: { gap: 12 },
   twoColumns: { flexDirection: "row" },
   column: { width: 376, gap: 12 },
 });
+
+export default ControlPanel;

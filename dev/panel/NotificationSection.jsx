@@ -53,8 +53,6 @@ const NotificationSection = ({
   </PanelSection>
 );
 
-export default NotificationSection;
-
 const styles = StyleSheet.create({
   row: { paddingTop: 12, gap: 3, borderTopWidth: 1 },
   title: { fontSize: 13, fontWeight: "600" },
@@ -62,3 +60,5 @@ const styles = StyleSheet.create({
   caption: { fontSize: 12 },
   pressed: { opacity: 0.6 },
 });
+
+export default NotificationSection;

@@ -23,8 +23,6 @@ const PanelSection = ({ title, detail, children }) => {
   );
 };
 
-export default PanelSection;
-
 const styles = StyleSheet.create({
   section: { padding: 16, gap: 12, borderRadius: 18, borderWidth: 1 },
   header: {
@@ -35,3 +33,5 @@ const styles = StyleSheet.create({
   title: { fontSize: 15, fontWeight: "600" },
   detail: { fontSize: 12 },
 });
+
+export default PanelSection;

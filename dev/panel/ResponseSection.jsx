@@ -56,8 +56,8 @@ const ResponseSection = ({ status: { accounts, now }, devControls }) => {
   );
 };
 
-export default ResponseSection;
-
 const styles = StyleSheet.create({
   separator: { height: 1 },
 });
+
+export default ResponseSection;

@@ -51,8 +51,6 @@ const SystemSection = ({ status, devControls }) => (
   </PanelSection>
 );
 
-export default SystemSection;
-
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
@@ -61,3 +59,5 @@ const styles = StyleSheet.create({
   },
   label: { fontSize: 14 },
 });
+
+export default SystemSection;

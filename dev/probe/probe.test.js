@@ -1,6 +1,6 @@
 import { execFile } from "node:child_process";
-import { PROVIDERS } from "@domain/providers";
 import { formatCookieHeader } from "@api/cookies";
+import { PROVIDERS } from "@domain/providers";
 import {
   SECRET_MARKER,
   buildLoginCookies,

@@ -102,8 +102,6 @@ const TestLoginPage = ({ isLoading, onSignIn, onLoadSlowly, onFailLoad }) => {
   );
 };
 
-export default TestLoginPage;
-
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: "center", padding: 24, gap: 12 },
   title: { fontSize: 26, fontWeight: "700", textAlign: "center" },
@@ -127,3 +125,5 @@ const styles = StyleSheet.create({
   secondaryLabel: { fontSize: 13, fontWeight: "500", textAlign: "center" },
   pressed: { opacity: 0.6 },
 });
+
+export default TestLoginPage;

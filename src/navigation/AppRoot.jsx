@@ -1,6 +1,6 @@
 import { useSelector } from "react-redux";
-import UnreadableDataScreen from "@screens/Recovery/UnreadableDataScreen";
 import LaunchScreen from "@screens/Launch/LaunchScreen";
+import UnreadableDataScreen from "@screens/Recovery/UnreadableDataScreen";
 import AppNavigator from "./AppNavigator";
 
 /** Mounts the navigator only over loaded state. */

@@ -1,7 +1,7 @@
 import { Profiler } from "react";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@domain/time";
 import { selectNow } from "@redux/selectors";
 import AccountCard from "@screens/Overview/AccountCard";
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@domain/time";
 import { buildUsageResult, NOW } from "@test/support/builders";
 import { buildScenarioAccount, relaunchApp } from "@test/support/launchApp";
 import { renderApp } from "@test/support/renderApp";

@@ -1,6 +1,6 @@
 import { buildTestLogin } from "@dev/standIns/testLogins";
 import { removeAccount, renewLogin } from "@redux/thunks/accountThunks";
-import { parseClockTime } from "../support/domainBuilders";
+import { parseClockTime } from "@test/support/domainBuilders";
 import {
   LOW_USAGE,
   REFILLED_USAGE,

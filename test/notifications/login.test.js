@@ -1,8 +1,8 @@
 import { buildTestLogin } from "@dev/standIns/testLogins";
 import { DAY_MS } from "@domain/time";
 import { renewLogin } from "@redux/thunks/accountThunks";
-import { AUTH_FAILURE, NETWORK_FAILURE } from "../support/builders";
-import { parseClockTime } from "../support/domainBuilders";
+import { AUTH_FAILURE, NETWORK_FAILURE } from "@test/support/builders";
+import { parseClockTime } from "@test/support/domainBuilders";
 import {
   LOW_USAGE,
   REFILLED_USAGE,

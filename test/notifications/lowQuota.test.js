@@ -1,5 +1,5 @@
-import { buildUsageResult } from "../support/builders";
-import { parseClockTime } from "../support/domainBuilders";
+import { buildUsageResult } from "@test/support/builders";
+import { parseClockTime } from "@test/support/domainBuilders";
 import {
   REFILLED_USAGE,
   RESET_TIME,

@@ -1,9 +1,9 @@
 import { buildTestLogin } from "@dev/standIns/testLogins";
 import { HOUR_MS, MINUTE_MS } from "@domain/time";
 import { renewLogin } from "@redux/thunks/accountThunks";
-import { AUTH_FAILURE, buildUsageResult } from "../support/builders";
-import { parseClockTime } from "../support/domainBuilders";
-import { setTimeZone } from "../support/timeZone";
+import { AUTH_FAILURE, buildUsageResult } from "@test/support/builders";
+import { parseClockTime } from "@test/support/domainBuilders";
+import { setTimeZone } from "@test/support/timeZone";
 import { REFILLED_USAGE, startNotificationApp } from "./startNotificationApp";
 
 const REFILL_TIME = parseClockTime("02:30");

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@domain/time";
-import { AUTH_FAILURE, NETWORK_FAILURE } from "../support/builders";
-import { parseClockTime } from "../support/domainBuilders";
-import { getPropertyParameters } from "../support/propertyParameters";
+import { AUTH_FAILURE, NETWORK_FAILURE } from "@test/support/builders";
+import { parseClockTime } from "@test/support/domainBuilders";
+import { getPropertyParameters } from "@test/support/propertyParameters";
 import { runSimulation } from "./runSimulation";
 import { getHoldEndTime } from "./simulatedLimit";
 

@@ -1,8 +1,8 @@
 import { DAY_MS, SECOND_MS } from "@domain/time";
 import { fetchAccountUsage } from "@redux/thunks/fetchThunks";
 import { flushChanges } from "@redux/thunks/flushChanges";
-import { buildUsageResult, NETWORK_FAILURE } from "../support/builders";
-import { parseClockTime } from "../support/domainBuilders";
+import { buildUsageResult, NETWORK_FAILURE } from "@test/support/builders";
+import { parseClockTime } from "@test/support/domainBuilders";
 import {
   LOW_USAGE,
   REFILLED_USAGE,

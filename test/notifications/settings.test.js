@@ -1,6 +1,6 @@
 import { selectIsPermissionDenied } from "@redux/selectors";
 import { enableNotifications } from "@redux/thunks/settingsThunks";
-import { parseClockTime } from "../support/domainBuilders";
+import { parseClockTime } from "@test/support/domainBuilders";
 import {
   LOW_USAGE,
   REFILLED_USAGE,

@@ -1,7 +1,7 @@
 import { updateSettings } from "@redux/thunks/settingsThunks";
-import { buildUsageResult } from "../support/builders";
-import { parseClockTime } from "../support/domainBuilders";
-import { startTestApp } from "../support/startTestApp";
+import { buildUsageResult } from "@test/support/builders";
+import { parseClockTime } from "@test/support/domainBuilders";
+import { startTestApp } from "@test/support/startTestApp";
 
 export const START_TIME = parseClockTime("12:00");
 export const RESET_TIME = parseClockTime("15:00");

@@ -1,7 +1,7 @@
 import { renameAccount } from "@redux/thunks/accountThunks";
-import { AUTH_FAILURE, buildUsageResult } from "../support/builders";
-import { parseClockTime } from "../support/domainBuilders";
-import { setTimeZone } from "../support/timeZone";
+import { AUTH_FAILURE, buildUsageResult } from "@test/support/builders";
+import { parseClockTime } from "@test/support/domainBuilders";
+import { setTimeZone } from "@test/support/timeZone";
 import {
   LOW_USAGE,
   RESET_TIME,

@@ -6,7 +6,7 @@ import {
   renewLogin,
 } from "@redux/thunks/accountThunks";
 import { syncAccount } from "@redux/thunks/syncThunks";
-import { buildUsageResult, NOW } from "../support/builders";
+import { buildUsageResult, NOW } from "@test/support/builders";
 import {
   HOME,
   NOTIFICATIONS_ON,

@@ -2,8 +2,8 @@ import fc from "fast-check";
 import { HOUR_MS } from "@domain/time";
 import historyDocument from "@redux/persistence/fixtures/history.v1.json";
 import stateDocument from "@redux/persistence/fixtures/state.v1.json";
-import { mutateJson, mutateText } from "../providers/mutations";
-import { NOW } from "../support/builders";
+import { mutateJson, mutateText } from "@test/providers/mutations";
+import { NOW } from "@test/support/builders";
 import { mutateRecords } from "./recordMutations";
 import { getHistoryKey, startStoreApp, STATE_KEY } from "./storeHarness";
 

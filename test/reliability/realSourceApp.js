@@ -2,9 +2,9 @@ import { createHttpClient } from "@api/httpClient";
 import { createUsageSources } from "@api/usageSources";
 import { sendNodeRequest } from "@dev/probe/nodeAdapter";
 import { addAccount } from "@redux/thunks/accountThunks";
-import { createFakeServices } from "../fakes/createFakeServices";
-import { buildLoginCookies } from "../providers/loginCookies";
-import { NOW } from "../support/builders";
+import { createFakeServices } from "@test/fakes/createFakeServices";
+import { buildLoginCookies } from "@test/providers/loginCookies";
+import { NOW } from "@test/support/builders";
 import { NOTIFICATIONS_ON, startStoreApp } from "./storeHarness";
 
 /**

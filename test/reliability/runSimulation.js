@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { DAY_MS, HOUR_MS, SECOND_MS } from "@domain/time";
 import { selectAccount, selectAccountUsages } from "@redux/selectors";
-import { NOW } from "../support/builders";
+import { NOW } from "@test/support/builders";
 import { drainMicrotasks, waitUntil } from "./asyncControl";
 import { startRealSourceApp } from "./realSourceApp";
 import {

@@ -1,14 +1,17 @@
 import { inspect } from "node:util";
 import { PROVIDERS } from "@domain/providers";
 import { removeAccount, renewLogin } from "@redux/thunks/accountThunks";
-import { buildRotationCookie, SECRET_MARKER } from "../providers/loginCookies";
-import { startProviderServer } from "../providers/providerServer";
+import {
+  buildRotationCookie,
+  SECRET_MARKER,
+} from "@test/providers/loginCookies";
+import { startProviderServer } from "@test/providers/providerServer";
 import {
   addHeaders,
   buildHtmlResponse,
   buildJsonResponse,
   buildValidResponse,
-} from "../providers/responses";
+} from "@test/providers/responses";
 import { startRealSourceApp } from "./realSourceApp";
 
 const mockObserveReducer = jest.fn();

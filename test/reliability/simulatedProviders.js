@@ -1,7 +1,7 @@
 import { buildLimit } from "@dev/standIns/usageScripts";
 import { PROVIDERS } from "@domain/providers";
 import { DAY_MS, HOUR_MS } from "@domain/time";
-import { buildRotationCookie } from "../providers/loginCookies";
+import { buildRotationCookie } from "@test/providers/loginCookies";
 import {
   addHeaders,
   buildAccessToken,
@@ -9,7 +9,7 @@ import {
   buildJsonResponse,
   buildUsageResponse,
   buildValidResponse,
-} from "../providers/responses";
+} from "@test/providers/responses";
 
 /** Nine users, each recognizable by its weekly value. */
 export const USERS = PROVIDERS.flatMap((provider) =>

@@ -1,5 +1,5 @@
 import { PROVIDERS } from "@domain/providers";
-import { startProviderServer } from "../providers/providerServer";
+import { startProviderServer } from "@test/providers/providerServer";
 import { runSimulation } from "./runSimulation";
 import { SERVER_FAULTS, USERS } from "./simulatedProviders";
 

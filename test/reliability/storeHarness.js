@@ -1,8 +1,8 @@
 import { PROVIDERS } from "@domain/providers";
 import { selectAccountUsages } from "@redux/selectors";
 import { loadHistory } from "@redux/thunks/historyThunks";
-import { buildUsageResult } from "../support/builders";
-import { startTestApp } from "../support/startTestApp";
+import { buildUsageResult } from "@test/support/builders";
+import { startTestApp } from "@test/support/startTestApp";
 import { createDeferred, drainMicrotasks } from "./asyncControl";
 
 // Literals, not the app's constants: a changed key would lose the data on users' phones.

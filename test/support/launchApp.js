@@ -1,5 +1,5 @@
 import { BackHandler } from "react-native";
-import { createFakeServices } from "../fakes/createFakeServices";
+import { createFakeServices } from "@test/fakes/createFakeServices";
 import { buildUsageResult, NOW } from "./builders";
 import { renderApp } from "./renderApp";
 import { startTestApp } from "./startTestApp";

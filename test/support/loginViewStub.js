@@ -1,4 +1,4 @@
-import { createFakeServices } from "../fakes/createFakeServices";
+import { createFakeServices } from "@test/fakes/createFakeServices";
 import { NOW } from "./builders";
 
 /** Returns fake services whose LoginView draws nothing, so that the test sends its events. */

@@ -1,8 +1,8 @@
 import { applyScenario } from "@dev/scenarios/applyScenario";
 import { selectAccounts } from "@redux/selectors";
 import { refreshClock } from "@redux/thunks/lifecycleThunks";
+import { createFakeServices } from "@test/fakes/createFakeServices";
 import { startApp } from "../../src/startApp";
-import { createFakeServices } from "../fakes/createFakeServices";
 import { NOW } from "./builders";
 
 const runningApps = new Set();

@@ -2,9 +2,9 @@ import { getTimelineEntry } from "@domain/widgetTimeline";
 import { selectAccountUsages } from "@redux/selectors";
 import { renameAccount, toggleFavorite } from "@redux/thunks/accountThunks";
 import { updateSettings } from "@redux/thunks/settingsThunks";
-import { buildUsageResult, NETWORK_FAILURE } from "../support/builders";
-import { parseClockTime } from "../support/domainBuilders";
-import { startTestApp } from "../support/startTestApp";
+import { buildUsageResult, NETWORK_FAILURE } from "@test/support/builders";
+import { parseClockTime } from "@test/support/domainBuilders";
+import { startTestApp } from "@test/support/startTestApp";
 
 let app;
 let workId;

@@ -9,8 +9,8 @@ import {
   SECOND_MS,
 } from "@domain/time";
 import { getTimelineEntry } from "@domain/widgetTimeline";
-import { buildUsageResult, NOW } from "../support/builders";
-import { startTestApp } from "../support/startTestApp";
+import { buildUsageResult, NOW } from "@test/support/builders";
+import { startTestApp } from "@test/support/startTestApp";
 
 // The Swift tests decode the same files. UPDATE_SAMPLES=1 rewrites them.
 const SAMPLES_DIRECTORY = path.join(

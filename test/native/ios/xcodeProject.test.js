@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
+import { TARGETS } from "../../../scripts/xcodeProject/targets";
 import {
   filePathsById,
   getObject,
@@ -12,7 +13,6 @@ import {
   resolveIosPath,
   targets,
 } from "./readProject";
-import { TARGETS } from "../../../scripts/xcodeProject/targets";
 
 const TARGET_NAMES = [
   "Leeway",

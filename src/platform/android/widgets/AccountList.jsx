@@ -66,8 +66,6 @@ const AccountList = ({
   );
 };
 
-export default AccountList;
-
 const styles = {
   header: { ...ROW_STYLE, paddingLeft: WIDGET_PADDING },
   row: {
@@ -76,3 +74,5 @@ const styles = {
     justifyContent: "center",
   },
 };
+
+export default AccountList;

@@ -26,8 +26,6 @@ const AccountName = ({ context, account, style }) => {
   );
 };
 
-export default AccountName;
-
 const styles = {
   tile: {
     width: 20,
@@ -38,3 +36,5 @@ const styles = {
   },
   name: { ...FILL_WIDTH_STYLE, marginHorizontal: 7 },
 };
+
+export default AccountName;

@@ -23,8 +23,8 @@ const CompactRecommendation = ({ context, account, text }) => (
   </FlexWidget>
 );
 
-export default CompactRecommendation;
-
 const styles = {
   caption: { marginLeft: 5 },
 };
+
+export default CompactRecommendation;

@@ -52,8 +52,8 @@ const ComparisonWidget = ({ context, entry }) => (
   />
 );
 
-export default ComparisonWidget;
-
 const styles = {
   value: { textAlign: "right" },
 };
+
+export default ComparisonWidget;

@@ -1,5 +1,6 @@
 import { FlexWidget } from "react-native-android-widget";
 import { METERED_PRODUCTS } from "@domain/providers";
+import { formatResetTime } from "@domain/timeText";
 import { formatPercent, joinParts } from "@domain/usageText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
 import {
@@ -7,7 +8,6 @@ import {
   WINDOWS,
   SHORT_WINDOW_LABELS,
 } from "@domain/windows";
-import { formatResetTime } from "@domain/timeText";
 import AccountList from "./AccountList";
 import AccountName from "./AccountName";
 import AccountNote from "./AccountNote";
@@ -93,8 +93,6 @@ const DetailsWidget = ({ context, entry }) => (
   />
 );
 
-export default DetailsWidget;
-
 const styles = {
   row: { width: "match_parent" },
   limits: { ...ROW_STYLE, flexGap: 14, marginTop: 1 },
@@ -102,3 +100,5 @@ const styles = {
   limitText: { width: "match_parent", flexDirection: "row", marginBottom: 1 },
   windowLabel: { ...FILL_WIDTH_STYLE, marginLeft: 4 },
 };
+
+export default DetailsWidget;

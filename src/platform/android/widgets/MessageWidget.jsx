@@ -25,8 +25,6 @@ const MessageWidget = ({ context: widgetContext, title, message }) => {
   );
 };
 
-export default MessageWidget;
-
 const styles = {
   frame: {
     ...FRAME_STYLE,
@@ -36,3 +34,5 @@ const styles = {
   },
   message: { marginTop: 2, textAlign: "center" },
 };
+
+export default MessageWidget;

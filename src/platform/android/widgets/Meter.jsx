@@ -12,8 +12,6 @@ const Meter = ({ context: { colors }, limit }) => {
   );
 };
 
-export default Meter;
-
 const styles = {
   track: {
     width: "match_parent",
@@ -23,3 +21,5 @@ const styles = {
   },
   segment: { width: 0, height: 7, borderRadius: 3.5 },
 };
+
+export default Meter;

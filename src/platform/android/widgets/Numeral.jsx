@@ -18,9 +18,9 @@ const Numeral = ({ context, value, unit, size, children }) => (
   </FlexWidget>
 );
 
-export default Numeral;
-
 const styles = {
   row: { flexDirection: "row" },
   unit: { marginLeft: 2 },
 };
+
+export default Numeral;

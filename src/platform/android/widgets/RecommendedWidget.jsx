@@ -51,8 +51,6 @@ const RecommendedWidget = ({ context: widgetContext, entry }) => {
   );
 };
 
-export default RecommendedWidget;
-
 const styles = {
   content: {
     width: "match_parent",
@@ -65,3 +63,5 @@ const styles = {
     justifyContent: "center",
   },
 };
+
+export default RecommendedWidget;

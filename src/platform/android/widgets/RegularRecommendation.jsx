@@ -57,9 +57,9 @@ const RegularRecommendation = ({ context, account, text }) => {
   );
 };
 
-export default RegularRecommendation;
-
 const styles = {
   container: { width: "match_parent", height: "match_parent" },
   valueArea: { width: "match_parent", flex: 1, height: 0 },
 };
+
+export default RegularRecommendation;

@@ -31,8 +31,6 @@ const SyncButton = ({ context, fetchedAt }) => {
   );
 };
 
-export default SyncButton;
-
 const styles = {
   button: {
     height: TOUCH_TARGET_SIZE,
@@ -43,3 +41,5 @@ const styles = {
   },
   status: { marginRight: 6 },
 };
+
+export default SyncButton;

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { writeHistory } from "@redux/persistence/historyStorage";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@domain/time";
+import { writeHistory } from "@redux/persistence/historyStorage";
 import { buildUsageResult, NOW } from "@test/support/builders";
 import {
   launchAccountDetail,

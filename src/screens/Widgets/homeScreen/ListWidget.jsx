@@ -14,8 +14,8 @@ import {
 } from "@components/widgets/widgetLabels";
 import { widgetStyles } from "@components/widgets/widgetStyles";
 import WidgetText from "@components/widgets/WidgetText";
-import { joinParts } from "@domain/usageText";
 import { formatFetchTime } from "@domain/timeText";
+import { joinParts } from "@domain/usageText";
 import OverflowBadge from "../OverflowBadge";
 
 const formatSyncTime = (entry, clock, isAndroid) => {

@@ -16,10 +16,10 @@ import { describeRecommendation } from "@components/widgets/widgetLabels";
 import { widgetStyles } from "@components/widgets/widgetStyles";
 import WidgetText from "@components/widgets/WidgetText";
 import { METERED_PRODUCTS, PROVIDER_NAMES } from "@domain/providers";
+import { formatFetchTime } from "@domain/timeText";
 import { joinParts } from "@domain/usageText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
 import { WINDOW_METER_LABELS } from "@domain/windows";
-import { formatFetchTime } from "@domain/timeText";
 import { ColorsContext } from "@hooks/useColors";
 
 const RecommendedWidget = ({ name, entry, isAndroid }) => {
