@@ -1,11 +1,8 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@domain/time";
-import {
-  delayNextCall,
-  drainMicrotasks,
-  failNextCall,
-} from "@test/reliability/asyncControl";
-import { startStoreApp } from "@test/reliability/storeHarness";
+import { drainMicrotasks } from "@test/support/asyncControl";
 import { buildUsageResult, NOW } from "@test/support/builders";
+import { delayNextCall, failNextCall } from "@test/support/serviceFaults";
+import { startStoreApp } from "@test/support/startStoreApp";
 
 let app;
 

@@ -3,22 +3,12 @@ import { hasUnusedAllowance, listResets } from "@domain/resets";
 import { DAY_MS } from "@domain/time";
 import { readHistory } from "@redux/persistence/historyStorage";
 import { selectAccounts, selectAccountUsages } from "@redux/selectors";
-import { createFakeServices } from "@test/fakes/createFakeServices";
-import { startApp } from "../../src/startApp";
-import { applyScenario } from "./applyScenario";
+import { NOW } from "@test/support/builders";
+import { startTestApp } from "@test/support/startTestApp";
 import { buildScenario } from "./buildScenario";
 
-const NOW = Date.parse("2027-01-08T09:41:00Z");
-
 const loadScenario = async (name) => {
-  const services = createFakeServices({ now: NOW });
-  const { store, startup, stopApp } = startApp(services);
-  try {
-    await startup;
-    await applyScenario({ store, services }, buildScenario(name, NOW));
-  } finally {
-    stopApp();
-  }
+  const { services, store } = await startTestApp(buildScenario(name, NOW));
   return { services, state: store.getState() };
 };
 

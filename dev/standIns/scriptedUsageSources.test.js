@@ -1,10 +1,10 @@
 import { DAY_MS } from "@domain/time";
 import { createFakeServices } from "@test/fakes/createFakeServices";
+import { AUTH_FAILURE } from "@test/support/builders";
 
 const NOW = Date.parse("2027-01-08T09:00:00Z");
 const ACCOUNT = { id: "account-1", name: "Work" };
 const CREDENTIAL = { sessionData: "test-session-data" };
-const AUTH_FAILURE = { failure: "auth", errorCode: "signed_out" };
 
 let clock;
 let source;

@@ -2,6 +2,7 @@ import {
   AUTH_FAILURE,
   buildUsageResult,
   NETWORK_FAILURE,
+  NO_LIMITS_FAILURE,
   NOW,
 } from "@test/support/builders";
 import { buildAccount } from "@test/support/domainBuilders";
@@ -15,7 +16,7 @@ const RESULTS = {
   success: buildUsageResult(),
   auth: AUTH_FAILURE,
   network: NETWORK_FAILURE,
-  unavailable: { failure: "unavailable", errorCode: "no_limits" },
+  unavailable: NO_LIMITS_FAILURE,
 };
 
 /** Returns the account after a sync at NOW. */

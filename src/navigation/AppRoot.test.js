@@ -1,21 +1,17 @@
 import { screen } from "@testing-library/react-native";
 import { STATE_KEY } from "@redux/persistence/recordKeys";
+import { buildScenarioAccount } from "@test/support/builders";
 import {
-  buildScenarioAccount,
   createAndroidServices,
   launchApp,
   pressSystemBack,
   relaunchApp,
 } from "@test/support/launchApp";
 import { createLoginStubServices } from "@test/support/loginViewStub";
+import { listCardTitles, queryHeading } from "@test/support/screenQueries";
 import { startTestApp } from "@test/support/startTestApp";
-import {
-  createPendingResult,
-  listCardTitles,
-  pressButton,
-  queryHeading,
-  startLogin,
-} from "@test/support/userActions";
+import { createPendingResult } from "@test/support/systemEvents";
+import { pressButton, startLogin } from "@test/support/userActions";
 
 const INVALID_DOCUMENT = '{"schemaVersion":1,"accounts":';
 const NEWER_DOCUMENT = '{"schemaVersion":99}';

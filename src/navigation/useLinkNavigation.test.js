@@ -1,17 +1,14 @@
 import { screen } from "@testing-library/react-native";
-import {
-  buildScenarioAccount,
-  launchApp,
-  relaunchApp,
-} from "@test/support/launchApp";
+import { buildScenarioAccount } from "@test/support/builders";
+import { launchApp, relaunchApp } from "@test/support/launchApp";
 import { renderApp } from "@test/support/renderApp";
+import { queryHeading } from "@test/support/screenQueries";
 import { startTestApp } from "@test/support/startTestApp";
+import { runSystemEvent } from "@test/support/systemEvents";
 import {
   openAccount,
   openTab,
   pressButton,
-  queryHeading,
-  runSystemEvent,
   startLogin,
 } from "@test/support/userActions";
 

@@ -1,8 +1,8 @@
 import {
   emitNativeEvent,
-  flushPromises,
   installNativeModuleMocks,
 } from "@test/native/nativeModuleMocks";
+import { drainMicrotasks } from "@test/support/asyncControl";
 
 let nativeModule;
 let services;
@@ -14,7 +14,7 @@ beforeEach(() => {
 
 const emitSyncRequest = () => {
   emitNativeEvent("syncRequested", { requestId: "r1", source: "watch" });
-  return flushPromises();
+  return drainMicrotasks();
 };
 
 test("publishes the snapshot as JSON", async () => {
@@ -66,7 +66,7 @@ test("a sync request fails when the listener rejects", async () => {
 test("background time lasts until the operation has finished", async () => {
   const endCountDuringOperation =
     await services.syncRequestEmitter.runWithBackgroundTime(async () => {
-      await flushPromises();
+      await drainMicrotasks();
       return nativeModule.endBackgroundTask.mock.calls.length;
     });
 

@@ -10,17 +10,18 @@ import {
   launchWithAccount,
   pressSystemBack,
 } from "@test/support/launchApp";
+import { getCard, queryHeading } from "@test/support/screenQueries";
 import {
   advanceClock,
   createPendingResult,
-  getCard,
+  runInBackground,
+  setOnline,
+} from "@test/support/systemEvents";
+import {
   openAccount,
   openTab,
   pressButton,
   pressControl,
-  queryHeading,
-  runInBackground,
-  setOnline,
   startLogin,
 } from "@test/support/userActions";
 

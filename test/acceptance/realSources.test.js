@@ -10,12 +10,9 @@ import {
   createLoginStubServices,
   getLoginViewProps,
 } from "@test/support/loginViewStub";
-import {
-  getCard,
-  pressButton,
-  runSystemEvent,
-  startLogin,
-} from "@test/support/userActions";
+import { getCard } from "@test/support/screenQueries";
+import { runSystemEvent } from "@test/support/systemEvents";
+import { pressButton, startLogin } from "@test/support/userActions";
 
 let server;
 

@@ -2,18 +2,24 @@ import { Profiler } from "react";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@domain/time";
 import { selectNow } from "@redux/selectors";
 import AccountCard from "@screens/Overview/AccountCard";
-import { buildUsageResult, NOW } from "@test/support/builders";
-import { buildScenarioAccount, relaunchApp } from "@test/support/launchApp";
+import {
+  buildScenarioAccount,
+  buildUsageResult,
+  NOW,
+} from "@test/support/builders";
+import { relaunchApp } from "@test/support/launchApp";
 import { renderApp } from "@test/support/renderApp";
+import { getCard } from "@test/support/screenQueries";
 import { startTestApp } from "@test/support/startTestApp";
 import {
   advanceClock,
   createPendingResult,
-  getCard,
+  setForeground,
+} from "@test/support/systemEvents";
+import {
   openAccount,
   openTab,
   runAccessibilityAction,
-  setForeground,
 } from "@test/support/userActions";
 
 // The mock only puts a Profiler around the real card.

@@ -1,25 +1,27 @@
 import { screen, within } from "@testing-library/react-native";
 import { buildScenario } from "@dev/scenarios/buildScenario";
-import { AUTH_FAILURE, buildUsageResult, NOW } from "@test/support/builders";
 import {
+  AUTH_FAILURE,
   buildScenarioAccount,
-  launchApp,
-  launchWithAccount,
-} from "@test/support/launchApp";
+  buildUsageResult,
+  NOW,
+} from "@test/support/builders";
+import { launchApp, launchWithAccount } from "@test/support/launchApp";
 import { advanceTimers } from "@test/support/renderApp";
-import { startTestApp } from "@test/support/startTestApp";
 import {
-  createPendingResult,
   getBanner,
   getCard,
   getRefreshControl,
   listCardTitles,
+  queryButton,
+  queryHeading,
+} from "@test/support/screenQueries";
+import { startTestApp } from "@test/support/startTestApp";
+import { createPendingResult, setOnline } from "@test/support/systemEvents";
+import {
   openAccount,
   pressButton,
   pullToRefresh,
-  queryButton,
-  queryHeading,
-  setOnline,
   startLogin,
 } from "@test/support/userActions";
 

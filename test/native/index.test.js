@@ -1,9 +1,9 @@
 // Loads the phone's entry point with the real services. Only native code is mocked.
 
+import { drainMicrotasks } from "@test/support/asyncControl";
 import {
   emitAppState,
   emitNativeEvent,
-  flushPromises,
   installNativeModuleMocks,
 } from "./nativeModuleMocks";
 
@@ -40,7 +40,7 @@ const launchApp = (appState) => {
   emitAppState(appState);
   jest.spyOn(require("react-native").AppRegistry, "registerComponent");
   require("../../index");
-  return flushPromises();
+  return drainMicrotasks();
 };
 
 const requestSync = () =>
@@ -98,7 +98,7 @@ test("web data is cleared when a background launch first reaches the foreground"
   expect(clearWebData).not.toHaveBeenCalled();
 
   emitAppState("active");
-  await flushPromises();
+  await drainMicrotasks();
 
   expect(clearWebData).toHaveBeenCalledTimes(1);
 });

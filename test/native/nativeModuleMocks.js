@@ -69,6 +69,3 @@ export const emitAppState = (appState) => {
     listener(appState),
   );
 };
-
-export const flushPromises = () =>
-  require("node:timers/promises").setImmediate();

@@ -2,12 +2,13 @@ import fc from "fast-check";
 import * as v from "valibot";
 import { createUsageSources } from "@api/usageSources";
 import { PROVIDERS } from "@domain/providers";
+import { mutateJson, mutateText } from "@test/support/mutations";
+import { getPropertyParameters } from "@test/support/propertyParameters";
 import chatgptCases from "./chatgpt.cases.json";
 import claudeCases from "./claude.cases.json";
 import { findEndpoint } from "./documentedReads";
 import geminiCases from "./gemini.cases.json";
 import { buildLoginCookies, buildRotationCookie } from "./loginCookies";
-import { mutateJson, mutateText } from "./mutations";
 import {
   DEFAULT_USAGE,
   buildGeminiRpcResponse,
@@ -15,7 +16,6 @@ import {
   serializeBody,
 } from "./responses";
 
-const RUN_OPTIONS = { seed: 20270108, numRuns: 500 };
 const CASES = {
   claude: claudeCases,
   chatgpt: chatgptCases,
@@ -119,7 +119,10 @@ describe.each(PROVIDERS)("%s", (provider) => {
     source.captureCredential({ cookies: buildLoginCookies(provider) });
 
   const checkProperty = (arbitrary, predicate) =>
-    fc.assert(fc.asyncProperty(arbitrary, predicate), RUN_OPTIONS);
+    fc.assert(
+      fc.asyncProperty(arbitrary, predicate),
+      getPropertyParameters(500),
+    );
 
   test("a mutated usage body gives a valid result and never auth", async () => {
     const credential = await captureCredential(createSource());

@@ -1,11 +1,11 @@
 import { selectAccountUsages } from "@redux/selectors";
+import { getHistoryKey, STATE_KEY } from "@test/support/startStoreApp";
 import { runWithFault } from "./faultInjector";
 import {
   INITIAL_ACCOUNTS,
   OPERATIONS,
   startFaultTestApp,
 } from "./faultOperations";
-import { getHistoryKey, STATE_KEY } from "./storeHarness";
 
 const summarizeAccounts = (app) =>
   Promise.all(

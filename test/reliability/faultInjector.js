@@ -1,4 +1,5 @@
-import { drainMicrotasks, INJECTED_ERROR } from "./asyncControl";
+import { drainMicrotasks } from "@test/support/asyncControl";
+import { INJECTED_ERROR } from "@test/support/serviceFaults";
 
 const METHODS_BY_SERVICE = {
   credentialStore: [

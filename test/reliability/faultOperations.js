@@ -14,7 +14,7 @@ import {
   SAME_USER_LOGIN,
   startStoreApp,
   WORK,
-} from "./storeHarness";
+} from "@test/support/startStoreApp";
 
 const LOW_USAGE = buildUsageResult({ fiveLeft: 20 });
 

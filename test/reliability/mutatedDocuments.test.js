@@ -2,12 +2,16 @@ import fc from "fast-check";
 import { HOUR_MS } from "@domain/time";
 import historyDocument from "@redux/persistence/fixtures/history.v1.json";
 import stateDocument from "@redux/persistence/fixtures/state.v1.json";
-import { mutateJson, mutateText } from "@test/providers/mutations";
 import { NOW } from "@test/support/builders";
+import { mutateJson, mutateText } from "@test/support/mutations";
+import { getPropertyParameters } from "@test/support/propertyParameters";
+import {
+  getHistoryKey,
+  startStoreApp,
+  STATE_KEY,
+} from "@test/support/startStoreApp";
 import { mutateRecords } from "./recordMutations";
-import { getHistoryKey, startStoreApp, STATE_KEY } from "./storeHarness";
 
-const SEED = 20270108;
 const HISTORY_KEY = getHistoryKey("work");
 
 const serializeDocument = (document) => JSON.stringify(document);
@@ -45,13 +49,17 @@ const launchAndSync = async (changedItems) => {
 };
 
 /** Runs checkText on each generated text, and resolves to its distinct results. */
-const collectOutcomes = async (textArbitrary, checkText, options) => {
+const collectOutcomes = async (
+  textArbitrary,
+  checkText,
+  { runCount, examples = [] },
+) => {
   const outcomes = new Set();
   await fc.assert(
     fc.asyncProperty(textArbitrary, async (text) => {
       outcomes.add(await checkText(text));
     }),
-    { seed: SEED, ...options },
+    { ...getPropertyParameters(runCount), examples },
   );
   return [...outcomes].sort();
 };
@@ -100,7 +108,7 @@ test("a damaged state document keeps working, or is left unchanged with a named 
     mutateDocument(stateDocument),
     checkStateText,
     {
-      numRuns: 200,
+      runCount: 200,
       examples: [[buildNewerText(stateDocument)]],
     },
   );
@@ -112,7 +120,7 @@ test("a well-typed state document whose records disagree keeps working, or is le
   const outcomes = await collectOutcomes(
     mutateRecords(stateDocument).map(serializeDocument),
     checkStateText,
-    { numRuns: 150 },
+    { runCount: 150 },
   );
 
   expect(outcomes).toEqual(["invalid", "loaded"]);
@@ -123,7 +131,7 @@ test("a damaged history document keeps recording, or is left unchanged with a na
     mutateDocument(historyDocument),
     checkHistoryText,
     {
-      numRuns: 80,
+      runCount: 80,
       examples: [[buildNewerText(historyDocument)]],
     },
   );

@@ -5,7 +5,7 @@ import { addAccount } from "@redux/thunks/accountThunks";
 import { createFakeServices } from "@test/fakes/createFakeServices";
 import { buildLoginCookies } from "@test/providers/loginCookies";
 import { NOW } from "@test/support/builders";
-import { NOTIFICATIONS_ON, startStoreApp } from "./storeHarness";
+import { NOTIFICATIONS_ON, startStoreApp } from "@test/support/startStoreApp";
 
 /**
  * Starts the app with the real sources and HTTP client, connected to a provider server.

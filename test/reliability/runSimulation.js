@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { DAY_MS, HOUR_MS, SECOND_MS } from "@domain/time";
 import { selectAccount, selectAccountUsages } from "@redux/selectors";
+import { drainMicrotasks, waitUntil } from "@test/support/asyncControl";
 import { NOW } from "@test/support/builders";
-import { drainMicrotasks, waitUntil } from "./asyncControl";
 import { startRealSourceApp } from "./realSourceApp";
 import {
   createSimulatedProviders,

@@ -6,6 +6,10 @@ export const NOW = Date.parse("2027-01-08T09:41:00Z");
 
 export const AUTH_FAILURE = { failure: "auth", errorCode: "signed_out" };
 export const NETWORK_FAILURE = { failure: "network", errorCode: "timeout" };
+export const NO_LIMITS_FAILURE = {
+  failure: "unavailable",
+  errorCode: "no_limits",
+};
 
 /** Builds a successful fetchUsage result. A null `fiveLeft` or `weekLeft` omits that window. */
 export const buildUsageResult = ({
@@ -18,4 +22,17 @@ export const buildUsageResult = ({
   five: buildLimit(fiveLeft, fiveLeft === null ? null : fiveResetsAt),
   week: buildLimit(weekLeft, weekLeft === null ? null : weekResetsAt),
   ...optionalFields,
+});
+
+/** Builds a scenario account. `usageOptions` are those of buildUsageResult. */
+export const buildScenarioAccount = (
+  provider,
+  name,
+  usageOptions,
+  scenarioFields,
+) => ({
+  provider,
+  name,
+  usage: buildUsageResult(usageOptions),
+  ...scenarioFields,
 });

@@ -1,9 +1,10 @@
 import { BackHandler } from "react-native";
 import { createFakeServices } from "@test/fakes/createFakeServices";
-import { buildUsageResult, NOW } from "./builders";
+import { buildScenarioAccount, NOW } from "./builders";
 import { renderApp } from "./renderApp";
 import { startTestApp } from "./startTestApp";
-import { openAccount, runSystemEvent } from "./userActions";
+import { runSystemEvent } from "./systemEvents";
+import { openAccount } from "./userActions";
 
 const backListeners = new Set();
 
@@ -26,19 +27,6 @@ afterEach(() => {
   console.warn.mockRestore();
   jest.clearAllMocks();
   expect(loggedCalls).toEqual([]);
-});
-
-/** Builds a scenario account. `usageOptions` are those of buildUsageResult. */
-export const buildScenarioAccount = (
-  provider,
-  name,
-  usageOptions,
-  scenarioFields,
-) => ({
-  provider,
-  name,
-  usage: buildUsageResult(usageOptions),
-  ...scenarioFields,
 });
 
 export const createAndroidServices = () =>

@@ -1,5 +1,5 @@
 import { createAndroidDevice } from "@test/native/android/androidDevice";
-import { flushPromises } from "@test/native/nativeModuleMocks";
+import { createDeferred, drainMicrotasks } from "@test/support/asyncControl";
 import { TASK_KEYS } from "./taskKeys";
 
 let device;
@@ -10,18 +10,10 @@ beforeEach(() => {
   emitter = device.services.syncRequestEmitter;
 });
 
-const createDeferred = () => {
-  const deferred = {};
-  deferred.promise = new Promise((resolve) => {
-    deferred.resolve = resolve;
-  });
-  return deferred;
-};
-
 const getPromiseState = (promise) =>
   Promise.race([
     promise.then(() => "resolved"),
-    flushPromises().then(() => "pending"),
+    drainMicrotasks().then(() => "pending"),
   ]);
 
 test("the periodic task requests a background sync", async () => {

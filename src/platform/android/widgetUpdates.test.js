@@ -1,11 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@domain/time";
 import { createAndroidDevice } from "@test/native/android/androidDevice";
-import {
-  buildAccount,
-  buildSnapshot,
-  NOW,
-} from "@test/native/android/snapshots";
+import { buildAccount, buildSnapshot } from "@test/native/android/snapshots";
 import { listTexts } from "@test/native/android/widgetTrees";
+import { NOW } from "@test/support/builders";
 import { TASK_KEYS } from "./taskKeys";
 
 let snapshot;

@@ -1,6 +1,7 @@
 import CookieManager from "@preeternal/react-native-cookie-manager";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { BackHandler, View } from "react-native";
+import { createDeferred } from "@test/support/asyncControl";
 import { leewayModule } from "../nativeModule";
 import LoginView from "./LoginView";
 
@@ -48,13 +49,9 @@ const renderLogin = async () => {
 
 /** Keeps the next native clearWebData call pending until the returned function is called. */
 const deferClearWebData = () => {
-  let resolveCall;
-  leewayModule.clearWebData.mockReturnValueOnce(
-    new Promise((resolve) => {
-      resolveCall = resolve;
-    }),
-  );
-  return () => act(async () => resolveCall());
+  const { promise, resolve } = createDeferred();
+  leewayModule.clearWebData.mockReturnValueOnce(promise);
+  return () => act(async () => resolve());
 };
 
 const navigateTo = (url, canGoBack = false) =>

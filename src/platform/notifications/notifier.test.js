@@ -1,7 +1,7 @@
 import { HOUR_MS } from "@domain/time";
 import { installNativeModuleMocks } from "@test/native/nativeModuleMocks";
+import { NOW } from "@test/support/builders";
 
-const NOW = Date.parse("2027-01-08T09:41:00Z");
 const CONTENT = { id: "a1:refill", title: "Claude Work", body: "Refilled" };
 
 const setUpNotifier = (platformName) => {

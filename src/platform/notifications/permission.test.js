@@ -1,3 +1,4 @@
+import { createFakeKeyValueStore } from "@test/fakes/fakeKeyValueStore";
 import { installNativeModuleMocks } from "@test/native/nativeModuleMocks";
 
 const setUpPermission = (platformName, authorizationStatus) => {
@@ -10,11 +11,7 @@ const setUpPermission = (platformName, authorizationStatus) => {
 let keyValueStore;
 
 beforeEach(() => {
-  const items = new Map();
-  keyValueStore = {
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, text) => items.set(key, text),
-  };
+  keyValueStore = createFakeKeyValueStore({ storedItems: {} });
 });
 
 test.each([

@@ -1,9 +1,9 @@
 import { HOUR_MS } from "@domain/time";
 import {
   emitNativeEvent,
-  flushPromises,
   installNativeModuleMocks,
 } from "@test/native/nativeModuleMocks";
+import { drainMicrotasks } from "@test/support/asyncControl";
 
 const FOREGROUND_EVENT = "app.notifee.notification-event";
 const BACKGROUND_EVENT = "app.notifee.notification-event-background";
@@ -64,14 +64,14 @@ test("a press without a subscriber reaches the next subscriber only", () => {
 
 test("reports the press that launched a terminated Android app", async () => {
   const emitter = createEmitter("android", DETAIL);
-  await flushPromises();
+  await drainMicrotasks();
 
   expect(recordPresses(emitter)).toEqual(["a1"]);
 });
 
 test("a launch press that also arrives as an event is reported once", async () => {
   const accountIds = recordPresses(createEmitter("android", DETAIL));
-  await flushPromises();
+  await drainMicrotasks();
 
   emitNotifeeEvent(FOREGROUND_EVENT, "PRESS");
 

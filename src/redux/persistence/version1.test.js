@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS } from "@domain/time";
+import { NOW } from "@test/support/builders";
 import {
   getHistoryKey,
   startStoreApp,
   STATE_KEY,
-} from "@test/reliability/storeHarness";
-import { NOW } from "@test/support/builders";
+} from "@test/support/startStoreApp";
 import historyDocument from "./fixtures/history.v1.json";
 import stateDocument from "./fixtures/state.v1.json";
 

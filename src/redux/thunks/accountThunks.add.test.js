@@ -1,17 +1,21 @@
 import { DAY_MS } from "@domain/time";
+import { drainMicrotasks } from "@test/support/asyncControl";
+import {
+  NETWORK_FAILURE,
+  NO_LIMITS_FAILURE,
+  NOW,
+} from "@test/support/builders";
 import {
   delayNextCall,
-  drainMicrotasks,
   failNextCall,
   INJECTED_ERROR,
-} from "@test/reliability/asyncControl";
+} from "@test/support/serviceFaults";
 import {
   HOME,
   NOTIFICATIONS_ON,
   OTHER_USER_LOGIN,
   startStoreApp,
-} from "@test/reliability/storeHarness";
-import { NETWORK_FAILURE, NOW } from "@test/support/builders";
+} from "@test/support/startStoreApp";
 import { addAccount } from "./accountThunks";
 
 const addTestAccount = (app, options) =>
@@ -66,11 +70,7 @@ describe("a new account", () => {
 
   test.each([
     ["network", NETWORK_FAILURE, "error"],
-    [
-      "unavailable",
-      { failure: "unavailable", errorCode: "no_limits" },
-      "unavailable",
-    ],
+    ["unavailable", NO_LIMITS_FAILURE, "unavailable"],
   ])(
     "keeps its login when the first sync fails with %s",
     async (_failure, result, expectedStatus) => {

@@ -1,5 +1,5 @@
-import { HOME, startStoreApp, WORK } from "@test/reliability/storeHarness";
 import { buildUsageResult } from "@test/support/builders";
+import { HOME, startStoreApp, WORK } from "@test/support/startStoreApp";
 import {
   renameAccount,
   reorderFavorites,

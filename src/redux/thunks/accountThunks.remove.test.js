@@ -1,17 +1,17 @@
 import { HOUR_MS } from "@domain/time";
+import { drainMicrotasks } from "@test/support/asyncControl";
+import { buildUsageResult, NOW } from "@test/support/builders";
 import {
   delayNextCall,
-  drainMicrotasks,
   failNextCall,
   INJECTED_ERROR,
-} from "@test/reliability/asyncControl";
+} from "@test/support/serviceFaults";
 import {
   HOME,
   NOTIFICATIONS_ON,
   startStoreApp,
   WORK,
-} from "@test/reliability/storeHarness";
-import { buildUsageResult, NOW } from "@test/support/builders";
+} from "@test/support/startStoreApp";
 import { removeAccount } from "./accountThunks";
 import { updateSettings } from "./settingsThunks";
 

@@ -1,11 +1,17 @@
 import { DAY_MS, HOUR_MS } from "@domain/time";
+import { drainMicrotasks } from "@test/support/asyncControl";
+import {
+  AUTH_FAILURE,
+  buildUsageResult,
+  NETWORK_FAILURE,
+  NOW,
+} from "@test/support/builders";
 import {
   delayNextCall,
-  drainMicrotasks,
   failEveryCall,
   failNextCall,
   INJECTED_ERROR,
-} from "@test/reliability/asyncControl";
+} from "@test/support/serviceFaults";
 import {
   HOME,
   NOTIFICATIONS_ON,
@@ -13,13 +19,7 @@ import {
   SAME_USER_LOGIN,
   startStoreApp,
   WORK,
-} from "@test/reliability/storeHarness";
-import {
-  AUTH_FAILURE,
-  buildUsageResult,
-  NETWORK_FAILURE,
-  NOW,
-} from "@test/support/builders";
+} from "@test/support/startStoreApp";
 import { removeAccount, renewLogin } from "./accountThunks";
 
 const LOW_WORK = { ...WORK, usage: buildUsageResult({ fiveLeft: 20 }) };

@@ -1,21 +1,19 @@
 import { HOUR_MS, SECOND_MS } from "@domain/time";
+import { drainMicrotasks } from "@test/support/asyncControl";
 import {
-  drainMicrotasks,
-  failEveryCall,
-  failNextCall,
-} from "@test/reliability/asyncControl";
+  AUTH_FAILURE,
+  buildUsageResult,
+  NETWORK_FAILURE,
+  NO_LIMITS_FAILURE,
+  NOW,
+} from "@test/support/builders";
+import { failEveryCall, failNextCall } from "@test/support/serviceFaults";
 import {
   HOME,
   NOTIFICATIONS_ON,
   startStoreApp,
   WORK,
-} from "@test/reliability/storeHarness";
-import {
-  AUTH_FAILURE,
-  buildUsageResult,
-  NETWORK_FAILURE,
-  NOW,
-} from "@test/support/builders";
+} from "@test/support/startStoreApp";
 
 const ROTATED_RESULT = buildUsageResult({ sessionData: "rotated" });
 
@@ -91,7 +89,7 @@ describe("the status", () => {
 
   test("is unavailable, without values, when the plan has no limits", async () => {
     const app = await startStoreApp();
-    app.setUsage("Work", { failure: "unavailable", errorCode: "no_limits" });
+    app.setUsage("Work", NO_LIMITS_FAILURE);
 
     await app.requestSync();
 

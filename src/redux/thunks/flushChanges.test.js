@@ -1,11 +1,8 @@
 import { HOUR_MS } from "@domain/time";
-import {
-  delayNextCall,
-  drainMicrotasks,
-  failEveryCall,
-} from "@test/reliability/asyncControl";
-import { getHistoryKey, startStoreApp } from "@test/reliability/storeHarness";
+import { drainMicrotasks } from "@test/support/asyncControl";
 import { buildUsageResult, NOW } from "@test/support/builders";
+import { delayNextCall, failEveryCall } from "@test/support/serviceFaults";
+import { getHistoryKey, startStoreApp } from "@test/support/startStoreApp";
 import { renameAccount } from "./accountThunks";
 import { flushChanges } from "./flushChanges";
 

@@ -1,11 +1,11 @@
 import { DAY_MS, HOUR_MS } from "@domain/time";
-import { failNextCall } from "@test/reliability/asyncControl";
+import { buildUsageResult, NETWORK_FAILURE, NOW } from "@test/support/builders";
+import { failNextCall } from "@test/support/serviceFaults";
 import {
   getHistoryKey,
   startStoreApp,
   STATE_KEY,
-} from "@test/reliability/storeHarness";
-import { buildUsageResult, NETWORK_FAILURE, NOW } from "@test/support/builders";
+} from "@test/support/startStoreApp";
 
 let app;
 let historyKey;

@@ -1,4 +1,4 @@
-import { startStoreApp, WORK } from "@test/reliability/storeHarness";
+import { startStoreApp, WORK } from "@test/support/startStoreApp";
 import { findLoginConflict } from "./loginConflictThunks";
 
 let app;

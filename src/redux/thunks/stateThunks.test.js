@@ -1,10 +1,11 @@
 import { DAY_MS } from "@domain/time";
+import { drainMicrotasks } from "@test/support/asyncControl";
+import { AUTH_FAILURE, buildUsageResult } from "@test/support/builders";
 import {
   delayNextCall,
-  drainMicrotasks,
   failEveryCall,
   failNextCall,
-} from "@test/reliability/asyncControl";
+} from "@test/support/serviceFaults";
 import {
   HOME,
   NOTIFICATIONS_ON,
@@ -12,8 +13,7 @@ import {
   startStoreApp,
   STATE_KEY,
   WORK,
-} from "@test/reliability/storeHarness";
-import { AUTH_FAILURE, buildUsageResult } from "@test/support/builders";
+} from "@test/support/startStoreApp";
 import { addAccount } from "./accountThunks";
 import { resetAllData } from "./lifecycleThunks";
 import { updateSettings } from "./settingsThunks";

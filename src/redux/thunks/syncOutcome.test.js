@@ -1,6 +1,6 @@
 import { HOUR_MS } from "@domain/time";
-import { HOME, startStoreApp, WORK } from "@test/reliability/storeHarness";
 import { NETWORK_FAILURE, NOW } from "@test/support/builders";
+import { HOME, startStoreApp, WORK } from "@test/support/startStoreApp";
 
 const FAILING_ACCOUNT = { ...WORK, latestUsage: NETWORK_FAILURE };
 

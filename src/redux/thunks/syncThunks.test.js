@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@domain/time";
-import { delayNextCall, drainMicrotasks } from "@test/reliability/asyncControl";
-import { HOME, startStoreApp, WORK } from "@test/reliability/storeHarness";
+import { drainMicrotasks } from "@test/support/asyncControl";
 import { AUTH_FAILURE, NETWORK_FAILURE, NOW } from "@test/support/builders";
+import { delayNextCall } from "@test/support/serviceFaults";
+import { HOME, startStoreApp, WORK } from "@test/support/startStoreApp";
 import { syncAccount } from "./syncThunks";
 
 const startAfterResult = (latestUsage) =>

@@ -1,24 +1,27 @@
 import { screen } from "@testing-library/react-native";
-import { buildUsageResult } from "@test/support/builders";
+import { buildScenarioAccount, buildUsageResult } from "@test/support/builders";
 import {
-  buildScenarioAccount,
   createAndroidServices,
   launchAccountDetail,
   launchApp,
   pressSystemBack,
 } from "@test/support/launchApp";
 import {
-  createPendingResult,
-  enterText,
   getTextField,
   listCardTitles,
+  queryButton,
+  queryHeading,
+} from "@test/support/screenQueries";
+import {
+  createPendingResult,
+  runInBackground,
+} from "@test/support/systemEvents";
+import {
+  enterText,
   openAccount,
   pressButton,
   pressControl,
   pullToRefresh,
-  queryButton,
-  queryHeading,
-  runInBackground,
   sendEvent,
 } from "@test/support/userActions";
 

@@ -1,20 +1,20 @@
 import { screen } from "@testing-library/react-native";
 import { buildLimit } from "@dev/standIns/usageScripts";
 import { DAY_MS, formatIsoTime, HOUR_MS, MINUTE_MS } from "@domain/time";
-import { AUTH_FAILURE, NETWORK_FAILURE, NOW } from "@test/support/builders";
 import {
+  AUTH_FAILURE,
   buildScenarioAccount,
-  launchAccountDetail,
-  launchApp,
-} from "@test/support/launchApp";
+  NETWORK_FAILURE,
+  NO_LIMITS_FAILURE,
+  NOW,
+} from "@test/support/builders";
+import { launchAccountDetail, launchApp } from "@test/support/launchApp";
+import { queryButton, queryHeading } from "@test/support/screenQueries";
 import {
-  openAccount,
-  pressButton,
-  queryButton,
-  queryHeading,
   setNotificationPermission,
   setOnline,
-} from "@test/support/userActions";
+} from "@test/support/systemEvents";
+import { openAccount, pressButton } from "@test/support/userActions";
 
 const getLimitGroup = (title) =>
   screen.getByLabelText(new RegExp(`^${title} limit: `));
@@ -73,7 +73,7 @@ describe("the status", () => {
     ["stale", { syncAgeMs: 7 * HOUR_MS }, /values are from 7h ago/],
     [
       "unavailable",
-      { latestUsage: { failure: "unavailable", errorCode: "no_limits" } },
+      { latestUsage: NO_LIMITS_FAILURE },
       /no 5-hour or weekly limit for this plan/,
     ],
   ])("%s has an explanation", async (_status, scenarioFields, expectedText) => {

@@ -1,18 +1,20 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo, KeyboardAvoidingView } from "react-native";
 import { buildScenario } from "@dev/scenarios/buildScenario";
-import { NOW } from "@test/support/builders";
-import { buildScenarioAccount, launchApp } from "@test/support/launchApp";
+import { buildScenarioAccount, NOW } from "@test/support/builders";
+import { launchApp } from "@test/support/launchApp";
 import { IPHONE_METRICS } from "@test/support/renderApp";
 import {
-  enterText,
   getTextField,
-  pressButton,
-  pressControl,
   queryButton,
   queryHeading,
+} from "@test/support/screenQueries";
+import { showKeyboard } from "@test/support/systemEvents";
+import {
+  enterText,
+  pressButton,
+  pressControl,
   sendEvent,
-  showKeyboard,
   startLogin,
 } from "@test/support/userActions";
 

@@ -5,14 +5,15 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
-import { buildScenarioAccount, launchApp } from "@test/support/launchApp";
+import { buildScenarioAccount } from "@test/support/builders";
+import { launchApp } from "@test/support/launchApp";
+import { queryHeading } from "@test/support/screenQueries";
+import { runSystemEvent } from "@test/support/systemEvents";
 import {
   openTab,
   pressButton,
   pressControl,
-  queryHeading,
   runAccessibilityAction,
-  runSystemEvent,
 } from "@test/support/userActions";
 import { ROW_HEIGHT } from "./FavoriteRow";
 

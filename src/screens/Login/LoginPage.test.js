@@ -6,16 +6,13 @@ import {
   createLoginStubServices,
   getLoginViewProps,
 } from "@test/support/loginViewStub";
+import { queryButton, queryHeading } from "@test/support/screenQueries";
 import {
-  enterText,
-  pressButton,
-  queryButton,
-  queryHeading,
   runSystemEvent,
   setOnline,
   showKeyboard,
-  startLogin,
-} from "@test/support/userActions";
+} from "@test/support/systemEvents";
+import { enterText, pressButton, startLogin } from "@test/support/userActions";
 
 const EMAILED_LINK = "https://claude.ai/magic-link#token:address";
 

@@ -1,20 +1,20 @@
 import { screen } from "@testing-library/react-native";
 import { buildTestLogin } from "@dev/standIns/testLogins";
 import { SECOND_MS } from "@domain/time";
-import { AUTH_FAILURE, NETWORK_FAILURE } from "@test/support/builders";
+import {
+  AUTH_FAILURE,
+  NETWORK_FAILURE,
+  NO_LIMITS_FAILURE,
+} from "@test/support/builders";
 import {
   launchApp,
   launchWithAccount,
   pressSystemBack,
 } from "@test/support/launchApp";
 import { advanceTimers } from "@test/support/renderApp";
-import {
-  createPendingResult,
-  listCardTitles,
-  pressButton,
-  queryHeading,
-  startLogin,
-} from "@test/support/userActions";
+import { listCardTitles, queryHeading } from "@test/support/screenQueries";
+import { createPendingResult } from "@test/support/systemEvents";
+import { pressButton, startLogin } from "@test/support/userActions";
 
 const openLogin = async () => {
   const app = await launchApp();
@@ -75,7 +75,7 @@ describe("a new login", () => {
 
   test.each([
     [NETWORK_FAILURE, "Couldn't update"],
-    [{ failure: "unavailable", errorCode: "no_limits" }, "Unavailable"],
+    [NO_LIMITS_FAILURE, "Unavailable"],
   ])("is kept when its first sync gives %j", async (usage, expectedText) => {
     const app = await openLogin();
     app.services.usageSources.claude.setUsage("Work", usage);
@@ -134,7 +134,7 @@ describe("a failed capture", () => {
   });
 
   test("explains a login without a plan", async () => {
-    await signInWithCapture({ failure: "unavailable", errorCode: "no_limits" });
+    await signInWithCapture(NO_LIMITS_FAILURE);
 
     expect(screen.getByText("This login has no chat plan")).toBeOnTheScreen();
   });

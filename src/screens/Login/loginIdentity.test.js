@@ -7,10 +7,10 @@ import {
 } from "@test/support/builders";
 import { launchApp, launchWithAccount } from "@test/support/launchApp";
 import { advanceTimers } from "@test/support/renderApp";
+import { queryHeading } from "@test/support/screenQueries";
 import {
   pressButton,
   pressControl,
-  queryHeading,
   startLogin,
 } from "@test/support/userActions";
 

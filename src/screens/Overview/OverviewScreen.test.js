@@ -3,27 +3,26 @@ import { buildScenario } from "@dev/scenarios/buildScenario";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@domain/time";
 import {
   AUTH_FAILURE,
+  buildScenarioAccount,
   buildUsageResult,
   NETWORK_FAILURE,
+  NO_LIMITS_FAILURE,
   NOW,
 } from "@test/support/builders";
-import {
-  buildScenarioAccount,
-  launchApp,
-  launchWithAccount,
-} from "@test/support/launchApp";
+import { launchApp, launchWithAccount } from "@test/support/launchApp";
 import { advanceTimers } from "@test/support/renderApp";
 import {
-  createPendingResult,
   getCard,
   listCardTitles,
+  queryButton,
+  queryHeading,
+} from "@test/support/screenQueries";
+import { createPendingResult, setOnline } from "@test/support/systemEvents";
+import {
   openAccount,
   pressButton,
   pullToRefresh,
-  queryButton,
-  queryHeading,
   runAccessibilityAction,
-  setOnline,
 } from "@test/support/userActions";
 
 const startSlowSync = async () => {
@@ -137,10 +136,7 @@ describe("a card", () => {
   );
 
   test("shows dashes for a plan without limits", async () => {
-    await launchWithAccount(
-      {},
-      { usage: { failure: "unavailable", errorCode: "no_limits" } },
-    );
+    await launchWithAccount({}, { usage: NO_LIMITS_FAILURE });
 
     const card = within(getCard("Claude Work"));
     expect(card.getByText("Unavailable")).toBeOnTheScreen();

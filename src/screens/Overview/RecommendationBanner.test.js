@@ -1,16 +1,12 @@
 import { MINUTE_MS } from "@domain/time";
-import { NOW } from "@test/support/builders";
-import {
-  buildScenarioAccount,
-  launchApp,
-  launchWithAccount,
-} from "@test/support/launchApp";
+import { buildScenarioAccount, NOW } from "@test/support/builders";
+import { launchApp, launchWithAccount } from "@test/support/launchApp";
 import {
   getBanner,
-  pressButton,
   queryButton,
   queryHeading,
-} from "@test/support/userActions";
+} from "@test/support/screenQueries";
+import { pressButton } from "@test/support/userActions";
 
 const launchWithLowWeek = () =>
   launchApp({

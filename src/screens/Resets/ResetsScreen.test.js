@@ -1,19 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { HOUR_MS, MINUTE_MS } from "@domain/time";
-import { NOW } from "@test/support/builders";
+import { buildScenarioAccount, NOW } from "@test/support/builders";
+import { launchApp, launchWithAccount } from "@test/support/launchApp";
+import { listAccountLabels, queryHeading } from "@test/support/screenQueries";
 import {
-  buildScenarioAccount,
-  launchApp,
-  launchWithAccount,
-} from "@test/support/launchApp";
-import {
-  listAccountLabels,
-  openTab,
-  pressButton,
-  queryHeading,
   runSystemEvent,
   setNotificationPermission,
-} from "@test/support/userActions";
+} from "@test/support/systemEvents";
+import { openTab, pressButton } from "@test/support/userActions";
 
 const openResets = async (settings) => {
   const app = await launchApp({

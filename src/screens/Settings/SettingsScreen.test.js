@@ -1,17 +1,14 @@
 import { screen } from "@testing-library/react-native";
-import {
-  buildScenarioAccount,
-  launchApp,
-  relaunchApp,
-} from "@test/support/launchApp";
+import { buildScenarioAccount } from "@test/support/builders";
+import { launchApp, relaunchApp } from "@test/support/launchApp";
+import { queryButton } from "@test/support/screenQueries";
 import { startTestApp } from "@test/support/startTestApp";
+import { setNotificationPermission } from "@test/support/systemEvents";
 import {
   openAccount,
   openTab,
   pressButton,
   pressControl,
-  queryButton,
-  setNotificationPermission,
 } from "@test/support/userActions";
 import { version } from "../../../package.json";
 

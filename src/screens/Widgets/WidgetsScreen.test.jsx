@@ -3,32 +3,28 @@ import { buildAllStatusesScenario } from "@dev/scenarios/allStatuses";
 import { HOUR_MS, SECOND_MS } from "@domain/time";
 import { updateSettings } from "@redux/thunks/settingsThunks";
 import { createFakeServices } from "@test/fakes/createFakeServices";
-import { buildUsageResult, NETWORK_FAILURE, NOW } from "@test/support/builders";
-import { advanceTimers, renderApp } from "@test/support/renderApp";
-import { startTestApp } from "@test/support/startTestApp";
-
-const buildAccount = (provider, name, usageFields) => ({
-  provider,
-  name,
-  usage: buildUsageResult(usageFields),
-});
+import {
+  buildScenarioAccount,
+  NETWORK_FAILURE,
+  NOW,
+} from "@test/support/builders";
+import { launchApp } from "@test/support/launchApp";
+import { openTab } from "@test/support/userActions";
 
 const TWO_ACCOUNTS = {
   accounts: [
-    buildAccount("claude", "Work", { fiveLeft: 40 }),
-    buildAccount("chatgpt", "Team", { fiveLeft: 75 }),
+    buildScenarioAccount("claude", "Work", { fiveLeft: 40 }),
+    buildScenarioAccount("chatgpt", "Team", { fiveLeft: 75 }),
   ],
 };
 const ALL_STATUSES = buildAllStatusesScenario(NOW);
 
 const openGallery = async (scenario, platformName = "ios") => {
-  const app = await startTestApp(
+  const app = await launchApp(
     scenario,
     createFakeServices({ now: NOW, platformName }),
   );
-  await renderApp(app);
-  fireEvent.press(screen.getByRole("tab", { name: "Widgets" }));
-  await advanceTimers();
+  await openTab("Widgets");
   return app;
 };
 
@@ -129,7 +125,7 @@ test.each([
 
 test("Recommended shows when an exhausted account is available", async () => {
   await openGallery({
-    accounts: [buildAccount("claude", "Work", { weekLeft: 0 })],
+    accounts: [buildScenarioAccount("claude", "Work", { weekLeft: 0 })],
   });
 
   expect(getWidget("Recommended")).toHaveTextContent(

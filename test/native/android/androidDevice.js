@@ -1,6 +1,6 @@
 import { createFakeKeyValueStore } from "@test/fakes/fakeKeyValueStore";
+import { NOW } from "@test/support/builders";
 import { installNativeModuleMocks } from "../nativeModuleMocks";
-import { NOW } from "./snapshots";
 
 // The task that react-native-android-widget registers.
 const WIDGET_TASK_KEY = "RNWidgetBackgroundTask";

@@ -1,12 +1,11 @@
-import { applyScenario } from "@dev/scenarios/applyScenario";
 import { MINUTE_MS } from "@domain/time";
 import { TASK_KEYS } from "@platform/android/taskKeys";
-import { selectAccounts } from "@redux/selectors";
 import { removeAccount } from "@redux/thunks/accountThunks";
 import { createFakeServices } from "@test/fakes/createFakeServices";
-import { startApp } from "../../../src/startApp";
+import { NOW } from "@test/support/builders";
+import { startTestApp } from "@test/support/startTestApp";
 import { createAndroidDevice } from "./androidDevice";
-import { buildAccount, buildUsage, NOW } from "./snapshots";
+import { buildAccount, buildUsage } from "./snapshots";
 import { findByLabel, listTexts } from "./widgetTrees";
 
 let app;
@@ -20,18 +19,14 @@ beforeEach(async () => {
     ...createFakeServices({ now: NOW, platformName: "android" }),
     ...device.services,
   };
-  app = startApp(services);
-  await app.startup;
-  await applyScenario(
-    { store: app.store, services },
-    { now: NOW, accounts: [buildAccount({ usage: buildUsage(50, 60) })] },
+  app = await startTestApp(
+    { accounts: [buildAccount({ usage: buildUsage(50, 60) })] },
+    services,
   );
   await services.appLifecycle.setForeground(false);
   widget = await device.addWidget("ComparisonWidget");
   services.usageSources.claude.setUsage("Work", buildUsage(30, 60));
 });
-
-afterEach(() => app.stopApp());
 
 const pressSyncButton = () => {
   const { clickAction } = findByLabel(widget.getTree(), "Sync now");
@@ -61,9 +56,7 @@ test("the periodic task fetches and draws the new value", async () => {
 });
 
 test("a removed account disappears from the widget", async () => {
-  const [account] = selectAccounts(app.store.getState());
-
-  await app.store.dispatch(removeAccount(account.id));
+  await app.dispatch(removeAccount(app.getAccount("Work").id));
 
   expect(listTexts(widget.getTree())).toContain("No accounts");
 });

@@ -1,12 +1,13 @@
 import { lightColors } from "@assets/colors";
 import { buildMaxAccountsScenario } from "@dev/scenarios/maxAccounts";
-import { buildAccount, buildUsage, NOW } from "@test/native/android/snapshots";
+import { buildAccount, buildUsage } from "@test/native/android/snapshots";
 import {
   drawWidget,
   listBackgroundColors,
   listProps,
   listTexts,
 } from "@test/native/android/widgetTrees";
+import { NETWORK_FAILURE, NOW } from "@test/support/builders";
 
 const NINE_ACCOUNTS = buildMaxAccountsScenario(NOW).accounts;
 
@@ -47,10 +48,7 @@ test("greys the meter when the week is used up", async () => {
 });
 
 test("shows a dash for an account that has never synced", async () => {
-  const { tree } = await drawUsage({
-    failure: "network",
-    errorCode: "timeout",
-  });
+  const { tree } = await drawUsage(NETWORK_FAILURE);
 
   expect(listTexts(tree).slice(2)).toEqual(["Work", "No data", "—"]);
 });

@@ -1,7 +1,8 @@
 import { buildLimit } from "@dev/standIns/usageScripts";
 import { HOUR_MS, MINUTE_MS } from "@domain/time";
-import { buildAccount, buildUsage, NOW } from "@test/native/android/snapshots";
+import { buildAccount, buildUsage } from "@test/native/android/snapshots";
 import { drawWidget, listTexts } from "@test/native/android/widgetTrees";
+import { NOW } from "@test/support/builders";
 
 const drawRowText = async (accountOverrides, options) => {
   const { tree } = await drawWidget(

@@ -7,6 +7,11 @@ import {
   listProps,
   listTexts,
 } from "@test/native/android/widgetTrees";
+import {
+  AUTH_FAILURE,
+  NETWORK_FAILURE,
+  NO_LIMITS_FAILURE,
+} from "@test/support/builders";
 
 describe.each(["RecommendedWidget", "ComparisonWidget", "DetailsWidget"])(
   "%s",
@@ -122,9 +127,9 @@ describe.each(["ComparisonWidget", "DetailsWidget"])("%s", (widgetName) => {
   });
 
   test.each([
-    ["Sign in again", { failure: "auth", errorCode: "signed_out" }],
-    ["Couldn't update", { failure: "network", errorCode: "timeout" }],
-    ["No limits", { failure: "unavailable", errorCode: "no_limits" }],
+    ["Sign in again", AUTH_FAILURE],
+    ["Couldn't update", NETWORK_FAILURE],
+    ["No limits", NO_LIMITS_FAILURE],
   ])("shows %j after %j", async (expectedNote, latestUsage) => {
     const { tree } = await drawWidget(widgetName, [
       buildAccount({ latestUsage }),

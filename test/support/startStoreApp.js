@@ -1,9 +1,9 @@
 import { PROVIDERS } from "@domain/providers";
 import { selectAccountUsages } from "@redux/selectors";
 import { loadHistory } from "@redux/thunks/historyThunks";
-import { buildUsageResult } from "@test/support/builders";
-import { startTestApp } from "@test/support/startTestApp";
 import { createDeferred, drainMicrotasks } from "./asyncControl";
+import { buildUsageResult } from "./builders";
+import { startTestApp } from "./startTestApp";
 
 // Literals, not the app's constants: a changed key would lose the data on users' phones.
 export const STATE_KEY = "leeway.state";
