@@ -4,7 +4,7 @@ import { addAccount, toggleFavorite } from "@redux/thunks/accountThunks";
 import { flushChanges } from "@redux/thunks/flushChanges";
 import { refreshClock } from "@redux/thunks/lifecycleThunks";
 import { updateSettings } from "@redux/thunks/settingsThunks";
-import { syncAccounts } from "@redux/thunks/syncThunks";
+import { syncAccount } from "@redux/thunks/syncThunks";
 import { buildTestLogin } from "../standIns/testLogins";
 import { generateHistory } from "./generateHistory";
 
@@ -74,9 +74,7 @@ export const applyScenario = async (
     }
     if (latestUsage) {
       services.usageSources[provider].setUsage(name, latestUsage);
-      await store.dispatch(
-        syncAccounts({ isUserRequested: true, accountIds: [accountId] }),
-      );
+      await store.dispatch(syncAccount(accountId));
     }
   }
   await store.dispatch(flushChanges());

@@ -1,7 +1,7 @@
 import { sortAccounts } from "./accounts";
 import { getLevel, IDLE_PERCENT } from "./levels";
 import { hasPassed, HOUR_MS, MINUTE_MS } from "./time";
-import { WINDOWS } from "./windows";
+import { findWindowRecord, WINDOWS } from "./windows";
 
 export const STALE_AFTER_MS = 6 * HOUR_MS;
 export const SHOW_AGE_FROM_MS = 30 * MINUTE_MS;
@@ -31,10 +31,10 @@ const getDisplayedLimit = ({ leftPercent, resetsAt }, fetchedAt, now) => {
  */
 export const getAccountUsage = (account, snapshots, now) => {
   const getLimit = (window) => {
-    const snapshot = snapshots.find(
-      (candidate) =>
-        candidate.accountId === account.id && candidate.window === window,
-    );
+    const snapshot = findWindowRecord(snapshots, {
+      accountId: account.id,
+      window,
+    });
     return snapshot && snapshot.leftPercent !== null
       ? { window, ...getDisplayedLimit(snapshot, snapshot.fetchedAt, now) }
       : null;
@@ -76,6 +76,9 @@ export const getAccountUsages = ({ accounts, snapshots }, now) =>
 
 export const listLimits = (usage) =>
   WINDOWS.map((window) => usage.limits[window]).filter(Boolean);
+
+export const isSignedInWithLimits = (usage) =>
+  usage.status !== "expired" && listLimits(usage).length > 0;
 
 export const getPrimaryLimit = (usage) => usage.limits[usage.primaryWindow];
 

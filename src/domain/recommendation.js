@@ -1,4 +1,8 @@
-import { getPrimaryLimit, listLimits } from "./accountUsage";
+import {
+  getPrimaryLimit,
+  isSignedInWithLimits,
+  listLimits,
+} from "./accountUsage";
 
 const NULL_TIME_SORT_KEY = Number.MAX_SAFE_INTEGER;
 
@@ -45,9 +49,7 @@ const getAvailableTime = (usage) => {
  * { kind: "exhausted", usage, availableAt } and { kind: "no_data" }.
  */
 export const getRecommendation = (usages) => {
-  const signedInUsages = usages.filter(
-    (usage) => usage.status !== "expired" && listLimits(usage).length > 0,
-  );
+  const signedInUsages = usages.filter(isSignedInWithLimits);
   if (signedInUsages.length === 0) {
     return { kind: "no_data" };
   }

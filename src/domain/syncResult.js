@@ -4,6 +4,7 @@ import { createSnapshots, normalizeExtraLimits } from "./normalizeUsage";
 import { createPendingNotification } from "./notifications/pendingNotification";
 import { updateRefillWatch } from "./notifications/refillWatch";
 import { MAX_RETRY_AFTER_MS } from "./syncPolicy";
+import { findWindowRecord } from "./windows";
 
 const getFailureStatus = (account, failure) => {
   if (failure === "auth") {
@@ -41,10 +42,7 @@ const getFailureChanges = (account, result, now) => {
 const getUsageChanges = ({ refillWatches, settings }, account, result, now) => {
   const snapshots = createSnapshots(account.id, result, now);
   const updates = snapshots.map((snapshot) => {
-    const watch = refillWatches.find(
-      ({ accountId, window }) =>
-        accountId === account.id && window === snapshot.window,
-    );
+    const watch = findWindowRecord(refillWatches, snapshot);
     return updateRefillWatch(watch, snapshot, settings);
   });
   return {

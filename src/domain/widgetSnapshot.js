@@ -1,6 +1,7 @@
 import isDeepEqual from "fast-deep-equal";
 import {
   getAccountUsages,
+  isSignedInWithLimits,
   listLimits,
   SHOW_AGE_FROM_MS,
   STALE_AFTER_MS,
@@ -40,9 +41,7 @@ const listChangeTimes = (usages, now) => {
 /** Expired and unavailable accounts show their status instead of an age. */
 const getOldestFetchTime = (usages) => {
   const times = usages
-    .filter(
-      (usage) => usage.status !== "expired" && listLimits(usage).length > 0,
-    )
+    .filter(isSignedInWithLimits)
     .map(({ fetchedAt }) => fetchedAt);
   return times.length > 0 ? Math.min(...times) : null;
 };

@@ -15,3 +15,9 @@ export const WINDOW_TITLES = { five_hour: "5-hour", weekly: "Weekly" };
 export const WINDOW_METER_LABELS = { five_hour: "5-hour", weekly: "Week" };
 
 export const SHORT_WINDOW_LABELS = { five_hour: "5h", weekly: "Wk" };
+
+/** Finds the snapshot or RefillWatch of one account's window. */
+export const findWindowRecord = (records, { accountId, window }) =>
+  records.find(
+    (record) => record.accountId === accountId && record.window === window,
+  );

@@ -1,7 +1,8 @@
 import { AppState } from "react-native";
+import { createEmitter } from "@utils/createEmitter";
 
 export const createAppLifecycle = () => {
-  const listeners = new Set();
+  const emitter = createEmitter();
   let isForeground = AppState.currentState === "active";
 
   AppState.addEventListener("change", (appState) => {
@@ -9,17 +10,12 @@ export const createAppLifecycle = () => {
     const oppositeState = isForeground ? "background" : "active";
     if (appState === oppositeState) {
       isForeground = !isForeground;
-      listeners.forEach((listener) => listener(isForeground));
+      emitter.emit(isForeground);
     }
   });
 
   return {
     isForeground: () => isForeground,
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    subscribe: emitter.subscribe,
   };
 };

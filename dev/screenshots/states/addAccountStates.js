@@ -1,4 +1,4 @@
-const { submitAddAccount } = require("./loginSteps");
+const { fillAddAccount, submitAddAccount } = require("./loginSteps");
 
 module.exports = {
   "add-nothing-selected": {
@@ -9,11 +9,7 @@ module.exports = {
       provider: "chatgpt",
       name,
     })),
-    runSteps: async (app) => {
-      await app.pressControl("Add account");
-      await app.pressControl("Claude", "radio");
-      await app.fillField("Name", "Work");
-    },
+    runSteps: (app) => fillAddAccount(app, "Claude", "Work"),
   },
   "add-all-providers-full": {
     scenario: "max_accounts",
@@ -29,10 +25,6 @@ module.exports = {
   },
   "add-keyboard-open": {
     hasKeyboard: true,
-    runSteps: async (app) => {
-      await app.pressControl("Add account");
-      await app.pressControl("Claude", "radio");
-      await app.fillField("Name", "Side");
-    },
+    runSteps: (app) => fillAddAccount(app, "Claude", "Side"),
   },
 };

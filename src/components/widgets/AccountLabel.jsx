@@ -1,7 +1,7 @@
 import { View } from "react-native";
+import { getDisplayName } from "@domain/widgetText";
 import ProviderTile from "../ProviderTile";
 import StatusIcon from "./StatusIcon";
-import { getDisplayName } from "./widgetContent";
 import { widgetStyles } from "./widgetStyles";
 import WidgetText from "./WidgetText";
 

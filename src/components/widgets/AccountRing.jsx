@@ -1,8 +1,8 @@
 import { View } from "react-native";
+import { getWeeklyTag } from "@domain/widgetText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
 import Ring from "../Ring";
 import StatusIcon from "./StatusIcon";
-import { getWeeklyTag } from "./widgetContent";
 import { widgetStyles } from "./widgetStyles";
 import WidgetText from "./WidgetText";
 

@@ -2,12 +2,13 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { StyleSheet, View } from "react-native";
 import { PROVIDER_ICONS } from "@assets/providerIcons";
 import { formatPercent } from "@domain/usageText";
+import { getDisplayName } from "@domain/widgetText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
 import { WINDOWS, SHORT_WINDOW_LABELS } from "@domain/windows";
 import AppIcon from "../AppIcon";
 import AgeText from "./AgeText";
 import LiveText from "./LiveText";
-import { formatLimitCaption, getDisplayName } from "./widgetContent";
+import { formatLimitCaption } from "./widgetContent";
 import { widgetStyles } from "./widgetStyles";
 import WidgetText from "./WidgetText";
 

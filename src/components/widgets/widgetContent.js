@@ -1,5 +1,4 @@
 import moment from "moment";
-import { PROVIDER_NAMES } from "@domain/providers";
 import { HOUR_MS, parseIsoTime } from "@domain/time";
 import {
   formatAge,
@@ -9,9 +8,9 @@ import {
   getDayOffset,
   formatResetTime,
 } from "@domain/timeText";
-import { formatPercent, joinParts, NO_VALUE } from "@domain/usageText";
+import { formatPercent, NO_VALUE } from "@domain/usageText";
+import { getWeeklyTag } from "@domain/widgetText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
-import { SHORT_WINDOW_LABELS } from "@domain/windows";
 
 // The text follows ios/LeewayKit and, with `isAndroid`, src/platform/android/widgets.
 
@@ -34,9 +33,6 @@ export const getRecommendationContent = (entry) => {
   };
 };
 
-export const getDisplayName = ({ name, provider, isNameShared }) =>
-  joinParts(name, isNameShared && PROVIDER_NAMES[provider]);
-
 /** Returns the note that replaces the countdown. A weekly-only account at 0 keeps its countdown. */
 export const getCaptionNote = ({
   status,
@@ -47,9 +43,6 @@ export const getCaptionNote = ({
   status === "ok" && isWeekExhausted && primaryWindow === "weekly"
     ? null
     : note;
-
-export const getWeeklyTag = ({ primaryWindow }) =>
-  primaryWindow === "weekly" ? SHORT_WINDOW_LABELS.weekly : null;
 
 export const formatTaggedPercent = (account) =>
   `${getWeeklyTag(account) ?? ""} ${formatPercent(getWidgetLimit(account).left)}`.trim();

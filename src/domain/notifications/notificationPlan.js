@@ -1,6 +1,7 @@
 import { getAccountUsage } from "../accountUsage";
 import { LOGIN_WARNING_OFFSETS_MS } from "../loginExpiry";
 import { hasPassed } from "../time";
+import { findWindowRecord } from "../windows";
 import { createPendingNotification, isDelivered } from "./pendingNotification";
 import { applyQuietHold } from "./quietHold";
 
@@ -34,9 +35,7 @@ const listLoginWarnings = ({ id, status, loginExpiresAt }) =>
 /** False when the event was superseded while the notification was held, so its text would be wrong. */
 const isStillValid = ({ kind, accountId, window, dueAt, fireAt }, state) => {
   const account = state.accounts.find(({ id }) => id === accountId);
-  const watch = state.refillWatches.find(
-    (record) => record.accountId === accountId && record.window === window,
-  );
+  const watch = findWindowRecord(state.refillWatches, { accountId, window });
   const limit = getAccountUsage(account, state.snapshots, fireAt).limits[
     window
   ];

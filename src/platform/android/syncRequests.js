@@ -1,23 +1,18 @@
+import { createEmitter } from "@utils/createEmitter";
 import { leewayModule } from "../nativeModule";
 import { TASK_KEYS } from "./taskKeys";
 
-const listeners = new Set();
+const emitter = createEmitter();
 const pendingOperations = new Set();
 
 /** Resolves when the subscribers have finished the sync. */
-export const requestSync = (source) =>
-  Promise.all([...listeners].map((listener) => listener({ source })));
+export const requestSync = (source) => Promise.all(emitter.emit({ source }));
 
 export const waitForPendingOperations = () =>
   Promise.allSettled([...pendingOperations]);
 
 export const syncRequestEmitter = {
-  subscribe: (listener) => {
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
-  },
+  subscribe: emitter.subscribe,
 
   /**
    * In the background, React Native pauses timers, the sync timeout included, and Android

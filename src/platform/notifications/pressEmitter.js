@@ -1,6 +1,7 @@
 import notifee, { EventType } from "@notifee/react-native";
 import { Platform } from "react-native";
 import { SECOND_MS } from "@domain/time";
+import { createEmitter } from "@utils/createEmitter";
 
 // A notification id recurs, so only a press within this interval is a duplicate.
 const DUPLICATE_INTERVAL_MS = 5 * SECOND_MS;
@@ -10,15 +11,15 @@ const DUPLICATE_INTERVAL_MS = 5 * SECOND_MS;
  * and the last press is buffered until there is a subscriber.
  */
 export const createPressEmitter = (clock) => {
-  const listeners = new Set();
+  const emitter = createEmitter();
   let pendingAccountId = null;
   let lastPress = null;
 
   const emitPendingPress = () => {
-    if (pendingAccountId && listeners.size > 0) {
+    if (pendingAccountId && emitter.hasListeners()) {
       const accountId = pendingAccountId;
       pendingAccountId = null;
-      listeners.forEach((listener) => listener(accountId));
+      emitter.emit(accountId);
     }
   };
 
@@ -54,11 +55,9 @@ export const createPressEmitter = (clock) => {
 
   return {
     subscribe: (listener) => {
-      listeners.add(listener);
+      const unsubscribe = emitter.subscribe(listener);
       emitPendingPress();
-      return () => {
-        listeners.delete(listener);
-      };
+      return unsubscribe;
     },
   };
 };

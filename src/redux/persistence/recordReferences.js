@@ -1,11 +1,6 @@
-import { WINDOWS } from "@domain/windows";
+import { findWindowRecord, WINDOWS } from "@domain/windows";
 
 // The domain rules follow these references without checking them.
-
-const findWindowRecord = (records, { accountId, window }) =>
-  records.find(
-    (record) => record.accountId === accountId && record.window === window,
-  );
 
 export const hasValidAccountIds = ({
   accounts,

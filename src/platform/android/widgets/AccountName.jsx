@@ -1,13 +1,12 @@
 import { FlexWidget } from "react-native-android-widget";
-import { PROVIDER_NAMES } from "@domain/providers";
-import { joinParts } from "@domain/usageText";
+import { getDisplayName } from "@domain/widgetText";
 import Icon from "./Icon";
 import Label from "./Label";
 import { FILL_WIDTH_STYLE, ROW_STYLE } from "./widgetLayout";
 
 const AccountName = ({ context, account, style }) => {
   const { colors } = context;
-  const { provider, name, isNameShared } = account;
+  const { provider } = account;
   return (
     <FlexWidget style={{ ...ROW_STYLE, ...style }}>
       <FlexWidget
@@ -19,7 +18,7 @@ const AccountName = ({ context, account, style }) => {
         <Label
           context={context}
           variant="name"
-          text={joinParts(name, isNameShared && PROVIDER_NAMES[provider])}
+          text={getDisplayName(account)}
         />
       </FlexWidget>
     </FlexWidget>

@@ -1,7 +1,7 @@
 import { FlexWidget } from "react-native-android-widget";
 import { formatPercent, joinParts } from "@domain/usageText";
+import { getWeeklyTag } from "@domain/widgetText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
-import { SHORT_WINDOW_LABELS } from "@domain/windows";
 import AccountList from "./AccountList";
 import AccountName from "./AccountName";
 import AccountNote from "./AccountNote";
@@ -14,10 +14,7 @@ const VALUE_WIDTH = 42;
 
 const ComparisonRow = ({ context, account }) => {
   const limit = getWidgetLimit(account);
-  const note = joinParts(
-    limit.window === "weekly" && SHORT_WINDOW_LABELS.weekly,
-    account.note,
-  );
+  const note = joinParts(getWeeklyTag(account), account.note);
   return (
     <FlexWidget style={ROW_STYLE}>
       <AccountName

@@ -5,12 +5,12 @@ import LiveText from "@components/widgets/LiveText";
 import {
   formatLimitCaption,
   formatTaggedPercent,
-  getWeeklyTag,
 } from "@components/widgets/widgetContent";
 import { widgetStyles } from "@components/widgets/widgetStyles";
 import WidgetText from "@components/widgets/WidgetText";
 import { METERED_PRODUCTS } from "@domain/providers";
 import { formatPercent, joinParts } from "@domain/usageText";
+import { getWeeklyTag } from "@domain/widgetText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
 import ListWidget from "./ListWidget";
 

@@ -6,7 +6,6 @@ import { watchColors } from "@components/widgets/widgetColors";
 import {
   formatSystemTime,
   getCaptionNote,
-  getWeeklyTag,
 } from "@components/widgets/widgetContent";
 import WidgetFrame from "@components/widgets/WidgetFrame";
 import {
@@ -18,6 +17,7 @@ import { widgetStyles } from "@components/widgets/widgetStyles";
 import WidgetText from "@components/widgets/WidgetText";
 import { formatDuration } from "@domain/timeText";
 import { joinParts, NO_VALUE } from "@domain/usageText";
+import { getWeeklyTag } from "@domain/widgetText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
 import WatchBanner from "./WatchBanner";
 
