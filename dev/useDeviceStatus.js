@@ -1,4 +1,4 @@
-import isEqual from "fast-deep-equal";
+import isDeepEqual from "fast-deep-equal";
 import { useEffect, useState } from "react";
 import { truncateToSecond } from "@domain/time";
 import { selectAccounts } from "@redux/selectors";
@@ -28,13 +28,13 @@ export const useDeviceStatus = (device) => {
   const [status, setStatus] = useState(() => readDeviceStatus(device));
 
   useEffect(() => {
-    const timer = setInterval(() => {
+    const intervalId = setInterval(() => {
       const nextStatus = readDeviceStatus(device);
-      if (!isEqual(status, nextStatus)) {
+      if (!isDeepEqual(status, nextStatus)) {
         setStatus(nextStatus);
       }
     }, POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
+    return () => clearInterval(intervalId);
   }, [device, status]);
 
   return status;

@@ -19,7 +19,7 @@ const addScenarioAccount = async ({ store, services }, account) => {
     source.setUsage(name, usage);
   }
 
-  // With an identity of its own, "Test user A" is a different user of this account.
+  // A non-null identity makes a later login as "Test user A" count as a different user.
   const login = { ...buildTestLogin(`scenario:${name}`), loginExpiresAt };
   const accountId = await store.dispatch(addAccount({ provider, name, login }));
   if (account.historyProfile) {

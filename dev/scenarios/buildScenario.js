@@ -14,7 +14,7 @@ const SCENARIO_BUILDERS = {
 
 export const SCENARIO_NAMES = Object.keys(SCENARIO_BUILDERS);
 
-/** Builds the input of applyScenario. With `now` (epoch milliseconds), the clock stands still there. */
+/** Builds the input of applyScenario. With `now` (epoch milliseconds), the clock is fixed at that time. */
 export const buildScenario = (name, now = null) => {
   if (!SCENARIO_NAMES.includes(name)) {
     throw new Error(

@@ -7,7 +7,7 @@ import {
   View,
 } from "react-native";
 
-// Not the app's colors: this page takes the role of another company's site.
+// Not the app's colors: this page imitates a provider's site.
 const PALETTES = {
   light: {
     page: "#FAF9F6",

@@ -27,19 +27,19 @@ const TestLoginView = ({
   useEffect(() => {
     reportPage();
     if (isLoading) {
-      const timer = setTimeout(
+      const timeoutId = setTimeout(
         () => setIsLoading(false),
         SLOW_RESPONSE_DELAY_MS,
       );
-      return () => clearTimeout(timer);
+      return () => clearTimeout(timeoutId);
     }
   }, [url, isLoading]);
 
   useEffect(() => {
     if (cookies) {
       reportCookies();
-      const timer = setInterval(() => reportCookies(), SECOND_MS);
-      return () => clearInterval(timer);
+      const intervalId = setInterval(() => reportCookies(), SECOND_MS);
+      return () => clearInterval(intervalId);
     }
   }, [cookies]);
 

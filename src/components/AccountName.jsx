@@ -4,7 +4,7 @@ import { getNameLength } from "@domain/accountName";
 import { PROVIDER_NAMES } from "@domain/providers";
 import AppText from "./AppText";
 
-// A longer name takes the provider's space; the provider's tile is always beside it.
+// A longer name hides the provider's name. Every caller also shows a ProviderTile.
 const MAX_NAME_LENGTH_WITH_PROVIDER = 12;
 
 const AccountName = ({ name, provider, variant = "bodyStrong" }) => (

@@ -5,15 +5,15 @@ import { useColors } from "@hooks/useColors";
 import { useServices } from "@hooks/useServices";
 import ListRow from "./ListRow";
 
-const THUMB_TRAVEL = 20;
+const MAX_THUMB_OFFSET = 20;
 
 /** A setting whose whole row is the switch. */
 const SwitchRow = ({ isOn, onChange, ...rowProps }) => {
   const colors = useColors();
   const { haptics } = useServices();
-  const translateX = useAnimatedTarget(isOn ? THUMB_TRAVEL : 0);
+  const translateX = useAnimatedTarget(isOn ? MAX_THUMB_OFFSET : 0);
   const backgroundColor = translateX.interpolate({
-    inputRange: [0, THUMB_TRAVEL],
+    inputRange: [0, MAX_THUMB_OFFSET],
     outputRange: [colors.switchTrack, colors.switchOnTrack],
   });
 

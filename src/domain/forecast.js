@@ -69,7 +69,7 @@ export const getForecast = (usage, window) => {
   };
 };
 
-/** Returns the account's forecasts, weekly first, since that one has the longer wait. */
+/** Returns the account's forecasts, weekly first, because an exhausted week takes longer to refill. */
 export const listForecasts = (usage) =>
   [getForecast(usage, "weekly"), getForecast(usage, "five_hour")].filter(
     Boolean,

@@ -6,7 +6,7 @@ import { WINDOW_DURATIONS_MS } from "./windows";
 // Hourly samples can be almost two hours apart.
 const MAX_SAMPLE_GAP_MS = { five_hour: 2 * HOUR_MS, weekly: STALE_AFTER_MS };
 
-// A larger increase is a refill that came before the reported reset time.
+// An increase above this many percentage points is a refill before the reported reset time.
 const MAX_CORRECTION_POINTS = 5;
 
 const hasResetBetween = (previous, point) =>

@@ -31,7 +31,7 @@ test.each([
 });
 
 describe("the unused allowance hint", () => {
-  const checkHint = (options, window = "weekly") => {
+  const hasHint = (options, window = "weekly") => {
     const usage = buildAccountUsage({
       weekLeft: 51,
       weekResetsAt: NOW + DAY_MS,
@@ -41,7 +41,7 @@ describe("the unused allowance hint", () => {
   };
 
   test("applies to 51 percent of a week that resets in 24 hours", () => {
-    expect(checkHint({})).toBe(true);
+    expect(hasHint({})).toBe(true);
   });
 
   test.each([
@@ -53,10 +53,10 @@ describe("the unused allowance hint", () => {
     ["stale data", { fetchedAt: NOW - 7 * HOUR_MS }],
     ["an expired login", { status: "expired" }],
   ])("does not apply to %s", (_description, options) => {
-    expect(checkHint(options)).toBe(false);
+    expect(hasHint(options)).toBe(false);
   });
 
   test("does not apply to a 5-hour limit", () => {
-    expect(checkHint({ fiveLeft: 90 }, "five_hour")).toBe(false);
+    expect(hasHint({ fiveLeft: 90 }, "five_hour")).toBe(false);
   });
 });

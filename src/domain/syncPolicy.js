@@ -4,13 +4,13 @@ export const SYNC_TIMEOUT_MS = 20 * SECOND_MS;
 export const FOREGROUND_SYNC_INTERVAL_MS = 5 * MINUTE_MS;
 export const MAX_RETRY_AFTER_MS = HOUR_MS;
 
-const MIN_INTERVAL_MS = MINUTE_MS;
+const MIN_SYNC_INTERVAL_MS = MINUTE_MS;
 const MAX_BACKOFF_MS = 30 * MINUTE_MS;
 
 const getAutomaticInterval = (failureCount) =>
   Math.min(
     MAX_BACKOFF_MS,
-    MIN_INTERVAL_MS * 2 ** Math.max(0, failureCount - 1),
+    MIN_SYNC_INTERVAL_MS * 2 ** Math.max(0, failureCount - 1),
   );
 
 export const isSyncDue = (account, { isUserRequested }, now) => {
@@ -32,4 +32,4 @@ export const isSyncDue = (account, { isUserRequested }, now) => {
 export const hasFreshUsage = ({ lastError, lastSyncAt }, startedAt) =>
   lastError === null &&
   lastSyncAt !== null &&
-  startedAt - lastSyncAt < MIN_INTERVAL_MS;
+  startedAt - lastSyncAt < MIN_SYNC_INTERVAL_MS;

@@ -6,7 +6,7 @@ import { STATUS_LABELS, summarizeUsage } from "./usageText";
 const abbreviateName = (name) =>
   [...name.replaceAll(" ", "")].slice(0, 2).join("");
 
-/** On a collision, every name with that initial is numbered, since one could already be "W2". */
+/** If two abbreviations collide, numbers every name with that initial, because "W2" can be a name too. */
 const getShortName = (usage, usages) => {
   const [initial = ""] = usage.name;
   const similarUsages = getProviderAccounts(usages, usage.provider).filter(

@@ -7,17 +7,17 @@ const RECONNECT_TIMEOUT_MS = 2 * SECOND_MS;
 const isOnlineState = (state) => state.isConnected !== false;
 
 const waitUntilOnline = async (timeoutMs) => {
-  let timer;
+  let timeoutId;
   let unsubscribe;
   const isOnline = await new Promise((resolve) => {
-    timer = setTimeout(() => resolve(false), timeoutMs);
+    timeoutId = setTimeout(() => resolve(false), timeoutMs);
     unsubscribe = NetInfo.addEventListener((state) => {
       if (isOnlineState(state)) {
         resolve(true);
       }
     });
   });
-  clearTimeout(timer);
+  clearTimeout(timeoutId);
   unsubscribe();
   return isOnline;
 };

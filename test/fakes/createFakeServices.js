@@ -18,7 +18,7 @@ import { createFakeWidgetBridge } from "./fakeWidgetBridge";
 /**
  * Creates every service of the app, for Jest and the preview. In each fake, the
  * service's own methods come first and the control methods after a blank line.
- * With `now` (epoch milliseconds), the clock stands still there.
+ * With `now` (epoch milliseconds), the clock is fixed at that time.
  */
 export const createFakeServices = ({
   now,

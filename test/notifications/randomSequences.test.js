@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@domain/time";
 import { AUTH_FAILURE, NETWORK_FAILURE } from "@test/support/builders";
 import { parseClockTime } from "@test/support/domainBuilders";
 import { getPropertyParameters } from "@test/support/propertyParameters";
-import { runSimulation } from "./runSimulation";
+import { runRefillSimulation } from "./runRefillSimulation";
 import { getHoldEndTime } from "./simulatedLimit";
 
 // All times are multiples of this, because the notifier displays a fireAt under 5 s away at once.
@@ -64,7 +64,7 @@ const scenarioArbitrary = fc.noBias(
 const assertProperty = (runCount, assertResult) =>
   fc.assert(
     fc.asyncProperty(scenarioArbitrary, async (scenario) => {
-      assertResult(await runSimulation(scenario));
+      assertResult(await runRefillSimulation(scenario));
     }),
     getPropertyParameters(runCount),
   );

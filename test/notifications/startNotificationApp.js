@@ -17,7 +17,7 @@ export const REFILLED_USAGE = buildUsageResult({
 
 /**
  * Starts the app with an account named "Work" whose first sync, at `now`, returned `usage`.
- * Refill and login notifications are on unless `settings` says otherwise.
+ * Refill and login notifications are on unless `settings` overrides them.
  */
 export const startNotificationApp = async ({
   now = START_TIME,

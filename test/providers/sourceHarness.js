@@ -1,4 +1,3 @@
-/* global afterEach, beforeEach */
 import { buildLoginCookies } from "./loginCookies";
 import { startProviderServer } from "./providerServer";
 

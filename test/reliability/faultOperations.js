@@ -44,7 +44,10 @@ const NEW_SESSION = { sessionData: "new-session" };
 
 export const INITIAL_ACCOUNTS = [INITIAL_WORK, INITIAL_HOME];
 
-const changeWork = (changes) => [{ ...INITIAL_WORK, ...changes }, INITIAL_HOME];
+const buildAccountsWithWork = (changes) => [
+  { ...INITIAL_WORK, ...changes },
+  INITIAL_HOME,
+];
 
 const appendAccount = (values) => [
   ...INITIAL_ACCOUNTS,
@@ -92,8 +95,8 @@ export const OPERATIONS = [
       );
       return app.dispatch(syncAccount(app.getAccountId("Work")));
     },
-    partialResults: [changeWork(NEW_SESSION)],
-    finalResult: changeWork({
+    partialResults: [buildAccountsWithWork(NEW_SESSION)],
+    finalResult: buildAccountsWithWork({
       ...NEW_SESSION,
       fiveLeft: 100,
       history: [20, 100],
@@ -106,13 +109,13 @@ export const OPERATIONS = [
         renameAccount({ accountId: app.getAccountId("Work"), name: "Office" }),
       ),
     partialResults: [],
-    finalResult: changeWork({ name: "Office" }),
+    finalResult: buildAccountsWithWork({ name: "Office" }),
   },
   {
     name: "sign in again as the same user",
     runOperation: (app) => renewWorkLogin(app, SAME_USER_LOGIN),
-    partialResults: [changeWork(NEW_SESSION)],
-    finalResult: changeWork({
+    partialResults: [buildAccountsWithWork(NEW_SESSION)],
+    finalResult: buildAccountsWithWork({
       ...NEW_SESSION,
       fiveLeft: 15,
       history: [20, 15],
@@ -123,17 +126,21 @@ export const OPERATIONS = [
     runOperation: (app) => renewWorkLogin(app, OTHER_USER_LOGIN),
     // The new credential never appears with the previous user's usage.
     partialResults: [
-      changeWork(NO_USAGE),
-      changeWork({ ...NO_USAGE, ...NEW_SESSION }),
+      buildAccountsWithWork(NO_USAGE),
+      buildAccountsWithWork({ ...NO_USAGE, ...NEW_SESSION }),
     ],
-    finalResult: changeWork({ ...NEW_SESSION, fiveLeft: 15, history: [15] }),
+    finalResult: buildAccountsWithWork({
+      ...NEW_SESSION,
+      fiveLeft: 15,
+      history: [15],
+    }),
   },
   {
     name: "remove",
     runOperation: (app) =>
       app.dispatch(removeAccount(app.getAccountId("Work"))),
     // The account is removed after its credential.
-    partialResults: [changeWork({ sessionData: undefined })],
+    partialResults: [buildAccountsWithWork({ sessionData: undefined })],
     finalResult: [INITIAL_HOME],
   },
 ];

@@ -13,7 +13,7 @@ import { NOTIFICATIONS_ON, startStoreApp } from "@test/support/startStoreApp";
  */
 export const startRealSourceApp = async ({ baseUrls }) => {
   const blockedUrls = [];
-  const adapter = async (config) => {
+  const sendAllowedRequest = async (config) => {
     if (!Object.values(baseUrls).includes(new URL(config.url).origin)) {
       blockedUrls.push(config.url);
       throw new Error(`Blocked request to ${config.url}`);
@@ -22,7 +22,7 @@ export const startRealSourceApp = async ({ baseUrls }) => {
   };
   const services = createFakeServices({ now: NOW });
   services.usageSources = createUsageSources({
-    httpClient: createHttpClient({ adapter }),
+    httpClient: createHttpClient({ adapter: sendAllowedRequest }),
     clock: services.clock,
     baseUrls,
   });

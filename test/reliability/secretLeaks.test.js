@@ -42,7 +42,7 @@ const echoSecrets = ({ headers, body }) =>
 const createEchoingHandler = (status) => (request) =>
   buildJsonResponse({ error: { message: echoSecrets(request) } }, status);
 
-// Every error response repeats the request's secrets, as a careless server might.
+// Every error response repeats the request's secrets.
 const REQUEST_HANDLERS = [
   (request) =>
     addHeaders(buildValidResponse(request), {

@@ -1,6 +1,6 @@
 import { PROVIDERS } from "@domain/providers";
 import { startProviderServer } from "@test/providers/providerServer";
-import { runSimulation } from "./runSimulation";
+import { runSyncSimulation } from "./runSyncSimulation";
 import { SERVER_FAULTS, USERS } from "./simulatedProviders";
 
 let server;
@@ -10,7 +10,7 @@ beforeAll(async () => {
   // Node's sockets depend on the real versions of these.
   jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
   server = await startProviderServer();
-  simulation = await runSimulation(server);
+  simulation = await runSyncSimulation(server);
 });
 
 // Rejects if any request was not a documented read.

@@ -14,7 +14,7 @@ afterEach(() => {
 
 /**
  * Starts the app without UI over fake services, and loads `scenario` (see applyScenario).
- * The clock stands still at NOW unless the scenario says otherwise.
+ * The clock is fixed at `scenario.now`, by default NOW.
  */
 export const startTestApp = async (
   scenario = {},

@@ -3,7 +3,7 @@ import { DeviceEventEmitter } from "react-native";
 import { createDeferred } from "./asyncControl";
 import { advanceTimers } from "./renderApp";
 
-/** Runs `emitEvent`, a change from outside the screens, then what it starts. */
+/** Runs `emitEvent`, a change from outside the screens, then its promises and animations. */
 export const runSystemEvent = async (emitEvent) => {
   await act(async () => {
     await emitEvent();
@@ -45,7 +45,7 @@ export const createPendingResult = () => {
   };
 };
 
-/** Moves the device's clock, and lets the app's own timers notice it. */
+/** Advances the device's clock and the app's timers by `durationMs`. */
 export const advanceClock = async ({ services: { clock } }, durationMs) => {
   clock.setTime(clock.getTime() + durationMs);
   await advanceTimers(durationMs);

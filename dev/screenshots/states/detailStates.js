@@ -3,10 +3,10 @@ const { buildAccount } = require("../sampleAccounts");
 /** Opens an account and presses each control, given as [name, role]. */
 const buildDetailState = (scenario, accountTitle, ...controls) => ({
   scenario,
-  runSteps: async (app) => {
-    await app.openAccount(accountTitle);
+  runSteps: async (driver) => {
+    await driver.openAccount(accountTitle);
     for (const [name, role] of controls) {
-      await app.pressControl(name, role);
+      await driver.pressControl(name, role);
     }
   },
 });
@@ -60,28 +60,28 @@ module.exports = {
   "detail-notification-offer": {
     accounts: [buildAccount("claude", "Work", 72, 64)],
     settings: { isNotificationOfferDismissed: false },
-    runSteps: (app) => app.openAccount("Claude Work"),
+    runSteps: (driver) => driver.openAccount("Claude Work"),
   },
   "detail-syncing": {
-    runSteps: async (app) => {
-      await app.suspendFetch("gemini", "Study");
-      await app.openAccount("Gemini Study");
-      await app.pressControl("Sync now");
+    runSteps: async (driver) => {
+      await driver.suspendFetch("gemini", "Study");
+      await driver.openAccount("Gemini Study");
+      await driver.pressControl("Sync now");
     },
   },
   "detail-offline": {
-    runSteps: async (app) => {
-      await app.callControl("setOnline", false);
-      await app.openAccount("Claude Work");
+    runSteps: async (driver) => {
+      await driver.callControl("setOnline", false);
+      await driver.openAccount("Claude Work");
     },
   },
   "detail-chart-touch": {
-    runSteps: async (app) => {
-      await app.openAccount("Claude Work");
-      await app.page
+    runSteps: async (driver) => {
+      await driver.openAccount("Claude Work");
+      await driver.page
         .getByTestId("history-plot")
         .hover({ position: { x: 60, y: 40 } });
-      await app.page.mouse.down();
+      await driver.page.mouse.down();
     },
   },
 };

@@ -2,10 +2,10 @@ const { openLogin } = require("./loginSteps");
 
 /** Opens a provider's login and presses each of `controlNames`. */
 const buildLoginState = (providerName, ...controlNames) => ({
-  runSteps: async (app) => {
-    await openLogin(app, providerName);
+  runSteps: async (driver) => {
+    await openLogin(driver, providerName);
     for (const controlName of controlNames) {
-      await app.pressControl(controlName);
+      await driver.pressControl(controlName);
     }
   },
 });
@@ -25,37 +25,37 @@ module.exports = {
   ),
   "login-organizations": buildLoginState("Claude", "Several organizations"),
   "login-offline": {
-    runSteps: async (app) => {
-      await app.callControl("setOnline", false);
-      await openLogin(app, "Claude");
+    runSteps: async (driver) => {
+      await driver.callControl("setOnline", false);
+      await openLogin(driver, "Claude");
     },
   },
   "login-pasted-link": {
-    runSteps: async (app) => {
-      await openLogin(app, "Claude");
-      await app.pressControl("Paste link");
-      await app.fillField("Sign-in link", "https://example.com/x@claude.ai");
-      await app.pressControl("Open link");
+    runSteps: async (driver) => {
+      await openLogin(driver, "Claude");
+      await driver.pressControl("Paste link");
+      await driver.fillField("Sign-in link", "https://example.com/x@claude.ai");
+      await driver.pressControl("Open link");
     },
   },
   "login-duplicate": {
     accounts: [{ provider: "claude", name: "Work" }],
-    runSteps: async (app) => {
-      await openLogin(app, "Claude");
-      await app.pressControl("Test user A");
-      await app.pressControl("Back");
-      await app.openAccount("Claude Work");
-      await app.pressControl("Sign in again");
-      await app.pressControl("Test user A");
-      await app.waitForText("Already connected");
+    runSteps: async (driver) => {
+      await openLogin(driver, "Claude");
+      await driver.pressControl("Test user A");
+      await driver.pressControl("Back");
+      await driver.openAccount("Claude Work");
+      await driver.pressControl("Sign in again");
+      await driver.pressControl("Test user A");
+      await driver.waitForText("Already connected");
     },
   },
   "login-different-user": {
-    runSteps: async (app) => {
-      await app.openAccount("Claude Work");
-      await app.pressControl("Sign in again");
-      await app.pressControl("Test user A");
-      await app.waitForText("This is a different user");
+    runSteps: async (driver) => {
+      await driver.openAccount("Claude Work");
+      await driver.pressControl("Sign in again");
+      await driver.pressControl("Test user A");
+      await driver.waitForText("This is a different user");
     },
   },
 };

@@ -1,15 +1,15 @@
-const fillAddAccount = async (app, providerName, accountName) => {
-  await app.pressControl("Add account");
-  await app.pressControl(providerName, "radio");
-  await app.fillField("Name", accountName);
+const fillAddAccount = async (driver, providerName, accountName) => {
+  await driver.pressControl("Add account");
+  await driver.pressControl(providerName, "radio");
+  await driver.fillField("Name", accountName);
 };
 
-const submitAddAccount = async (app, providerName, accountName) => {
-  await fillAddAccount(app, providerName, accountName);
-  await app.pressControl(`Continue to ${providerName}`);
+const submitAddAccount = async (driver, providerName, accountName) => {
+  await fillAddAccount(driver, providerName, accountName);
+  await driver.pressControl(`Continue to ${providerName}`);
 };
 
-const openLogin = (app, providerName) =>
-  submitAddAccount(app, providerName, "Side project");
+const openLogin = (driver, providerName) =>
+  submitAddAccount(driver, providerName, "Side project");
 
 module.exports = { fillAddAccount, openLogin, submitAddAccount };

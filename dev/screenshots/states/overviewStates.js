@@ -11,25 +11,25 @@ module.exports = {
   "overview-all-statuses": { scenario: "all_statuses" },
   "overview-first-sync": {
     scenario: "empty",
-    runSteps: async (app) => {
-      await app.suspendFetch("claude", "Side project");
-      await openLogin(app, "Claude");
-      await app.pressControl("Sign in as test user");
-      await app.waitForText("Reading your usage");
-      await app.callControl("openUrl", "leeway://overview");
+    runSteps: async (driver) => {
+      await driver.suspendFetch("claude", "Side project");
+      await openLogin(driver, "Claude");
+      await driver.pressControl("Sign in as test user");
+      await driver.waitForText("Reading your usage");
+      await driver.callControl("openUrl", "leeway://overview");
     },
   },
   "overview-syncing": {
-    runSteps: async (app) => {
-      await app.suspendFetch("claude", "Work");
-      await app.pressControl("Sync all accounts");
+    runSteps: async (driver) => {
+      await driver.suspendFetch("claude", "Work");
+      await driver.pressControl("Sync all accounts");
     },
   },
   "overview-offline": {
-    runSteps: (app) => app.callControl("setOnline", false),
+    runSteps: (driver) => driver.callControl("setOnline", false),
   },
   "overview-old-data": {
-    runSteps: (app) => app.callControl("setCurrentTime", addHours(24)),
+    runSteps: (driver) => driver.callControl("setCurrentTime", addHours(24)),
   },
   "overview-low-week": {
     accounts: [buildAccount("chatgpt", "Personal", 90, 12)],

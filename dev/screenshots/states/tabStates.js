@@ -1,10 +1,10 @@
 /** Opens a tab, and presses the control named `controlName` if there is one. */
 const buildTabState = (scenario, tabName, controlName, role) => ({
   scenario,
-  runSteps: async (app) => {
-    await app.openTab(tabName);
+  runSteps: async (driver) => {
+    await driver.openTab(tabName);
     if (controlName) {
-      await app.pressControl(controlName, role);
+      await driver.pressControl(controlName, role);
     }
   },
 });
@@ -32,9 +32,9 @@ module.exports = {
   },
   "settings-toggles": buildTabState("typical", "Settings"),
   "settings-permission-denied": {
-    runSteps: async (app) => {
-      await app.callControl("setNotificationPermission", "denied");
-      await app.openTab("Settings");
+    runSteps: async (driver) => {
+      await driver.callControl("setNotificationPermission", "denied");
+      await driver.openTab("Settings");
     },
   },
   "settings-favorites-no-accounts": buildTabState(

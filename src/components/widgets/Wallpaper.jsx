@@ -2,16 +2,16 @@ import { useId } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { radii, spacing } from "@assets/layout";
-import { useIsNarrowWindow } from "./useIsNarrowWindow";
+import { useIsNarrowScreen } from "./useIsNarrowScreen";
 
 const Wallpaper = ({ gradient: [startColor, endColor], children }) => {
   const gradientId = useId();
-  const isNarrowWindow = useIsNarrowWindow();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View
       style={[
         styles.wallpaper,
-        isNarrowWindow && styles.fullWidth,
+        isNarrowScreen && styles.fullWidth,
         { backgroundColor: startColor },
       ]}
     >

@@ -39,8 +39,8 @@ const describeLowQuota = (usage, window, usages) => {
   return `${lowText} ${getAccountTitle(otherUsage)} has ${getPrimaryLimit(otherUsage).left}% left.`;
 };
 
-const getLoginText = (usage, predicate) => ({
-  title: `${PROVIDER_NAMES[usage.provider]} login ${predicate}`,
+const getLoginText = (usage, expiryPhrase) => ({
+  title: `${PROVIDER_NAMES[usage.provider]} login ${expiryPhrase}`,
   body: `Sign in to ${getAccountTitle(usage)} again to keep seeing its limits.`,
 });
 

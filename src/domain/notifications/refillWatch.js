@@ -14,7 +14,7 @@ const DISARMED = {
   isLowNotified: false,
 };
 
-const showsRefill = (watch, { leftPercent, resetsAt, fetchedAt }) => {
+const indicatesRefill = (watch, { leftPercent, resetsAt, fetchedAt }) => {
   const hasLaterReset =
     watch.resetsAt !== null &&
     resetsAt !== null &&
@@ -58,7 +58,7 @@ export const updateRefillWatch = (previousWatch, snapshot, settings) => {
       createPendingNotification({ kind, accountId, window, dueAt }),
     );
 
-  if (watch.armed && showsRefill(watch, snapshot)) {
+  if (watch.armed && indicatesRefill(watch, snapshot)) {
     // After the stored resetsAt, the scheduled notification has announced this refill.
     if (!hasPassed(watch.resetsAt, fetchedAt)) {
       addNotification("refill", fetchedAt);

@@ -59,9 +59,9 @@ test("runWithBackgroundTime resolves to the operation's result", async () => {
 });
 
 test("runWithBackgroundTime rejects with the operation's error", async () => {
-  const operation = () => Promise.reject(new Error("Sync failed"));
+  const failSync = () => Promise.reject(new Error("Sync failed"));
 
-  await expect(emitter.runWithBackgroundTime(operation)).rejects.toThrow(
+  await expect(emitter.runWithBackgroundTime(failSync)).rejects.toThrow(
     "Sync failed",
   );
 });

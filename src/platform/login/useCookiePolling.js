@@ -8,7 +8,7 @@ export const useCookiePolling = (cookieUrl, onRead) => {
 
   useEffect(() => {
     let isPolling = true;
-    const timer = setInterval(async () => {
+    const intervalId = setInterval(async () => {
       // A failed read is repeated at the next interval.
       const cookies = await CookieManager.getAsArray(cookieUrl, {
         iosCookieStore: "webKit",
@@ -20,7 +20,7 @@ export const useCookiePolling = (cookieUrl, onRead) => {
 
     return () => {
       isPolling = false;
-      clearInterval(timer);
+      clearInterval(intervalId);
     };
   }, [cookieUrl]);
 };

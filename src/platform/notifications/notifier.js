@@ -26,7 +26,7 @@ const createTrigger = async (kind, accountId, fireAt, content) => {
   );
 };
 
-const toListEntry = ({ notification }, isScheduled) => ({
+const createListEntry = ({ notification }, isScheduled) => ({
   id: notification.id,
   accountId: notification.data?.accountId,
   isScheduled,
@@ -36,8 +36,8 @@ const listNotifications = async () => {
   const scheduled = await notifee.getTriggerNotifications();
   const displayed = await notifee.getDisplayedNotifications();
   const entries = [
-    ...scheduled.map((item) => toListEntry(item, true)),
-    ...displayed.map((item) => toListEntry(item, false)),
+    ...scheduled.map((item) => createListEntry(item, true)),
+    ...displayed.map((item) => createListEntry(item, false)),
   ];
   // Android also lists the group summaries that it creates itself.
   return entries.filter((entry) => entry.accountId);

@@ -6,11 +6,11 @@ const CONTENT = { id: "a1:refill", title: "Claude Work", body: "Refilled" };
 
 const setUpNotifier = (platformName) => {
   jest.useFakeTimers({ now: NOW });
-  const native = installNativeModuleMocks(platformName).NotifeeApiModule;
+  const nativeModule = installNativeModuleMocks(platformName).NotifeeApiModule;
   const notifier = require("./notifier").createNotifier({
     clock: { getTime: () => NOW },
   });
-  return { native, notifier };
+  return { nativeModule, notifier };
 };
 
 const buildListItem = (id, accountId) => ({
@@ -19,11 +19,11 @@ const buildListItem = (id, accountId) => ({
 
 describe.each(["ios", "android"])("on %s", (platformName) => {
   test("schedules the content for its account at fireAt", async () => {
-    const { native, notifier } = setUpNotifier(platformName);
+    const { nativeModule, notifier } = setUpNotifier(platformName);
 
     await notifier.schedule("refill", "a1", NOW + 5000, CONTENT);
 
-    expect(native.createTriggerNotification.mock.calls).toMatchObject([
+    expect(nativeModule.createTriggerNotification.mock.calls).toMatchObject([
       [{ ...CONTENT, data: { accountId: "a1" } }, { timestamp: NOW + 5000 }],
     ]);
   });
@@ -31,51 +31,57 @@ describe.each(["ios", "android"])("on %s", (platformName) => {
   test.each([4999, -HOUR_MS])(
     "displays a notification that is due in %i ms at once",
     async (delayMs) => {
-      const { native, notifier } = setUpNotifier(platformName);
+      const { nativeModule, notifier } = setUpNotifier(platformName);
 
       await notifier.schedule("refill", "a1", NOW + delayMs, CONTENT);
 
-      expect(native.displayNotification.mock.calls).toMatchObject([[CONTENT]]);
+      expect(nativeModule.displayNotification.mock.calls).toMatchObject([
+        [CONTENT],
+      ]);
     },
   );
 });
 
 test("fireNow cancels the scheduled notification with the same id", async () => {
-  const { native, notifier } = setUpNotifier("ios");
+  const { nativeModule, notifier } = setUpNotifier("ios");
 
   await notifier.fireNow("refill", "a1", CONTENT);
 
-  expect(native.cancelTriggerNotification).toHaveBeenCalledWith(CONTENT.id);
+  expect(nativeModule.cancelTriggerNotification).toHaveBeenCalledWith(
+    CONTENT.id,
+  );
 });
 
 test("cancelling by id keeps a displayed notification", async () => {
-  const { native, notifier } = setUpNotifier("ios");
+  const { nativeModule, notifier } = setUpNotifier("ios");
 
   await notifier.cancel("a1", { id: "n1" });
 
-  expect(native.cancelTriggerNotification).toHaveBeenCalledWith("n1");
-  expect(native.cancelNotification).not.toHaveBeenCalled();
+  expect(nativeModule.cancelTriggerNotification).toHaveBeenCalledWith("n1");
+  expect(nativeModule.cancelNotification).not.toHaveBeenCalled();
 });
 
 test("cancelling an account removes its scheduled and displayed notifications only", async () => {
-  const { native, notifier } = setUpNotifier("ios");
-  native.getTriggerNotifications.mockResolvedValue([
+  const { nativeModule, notifier } = setUpNotifier("ios");
+  nativeModule.getTriggerNotifications.mockResolvedValue([
     buildListItem("n1", "a1"),
     buildListItem("n2", "a2"),
   ]);
-  native.getDisplayedNotifications.mockResolvedValue([
+  nativeModule.getDisplayedNotifications.mockResolvedValue([
     buildListItem("n3", "a1"),
   ]);
 
   await notifier.cancel("a1");
 
-  expect(native.cancelNotification.mock.calls).toEqual([["n1"], ["n3"]]);
+  expect(nativeModule.cancelNotification.mock.calls).toEqual([["n1"], ["n3"]]);
 });
 
 test("lists scheduled and displayed notifications that belong to an account", async () => {
-  const { native, notifier } = setUpNotifier("android");
-  native.getTriggerNotifications.mockResolvedValue([buildListItem("n1", "a1")]);
-  native.getDisplayedNotifications.mockResolvedValue([
+  const { nativeModule, notifier } = setUpNotifier("android");
+  nativeModule.getTriggerNotifications.mockResolvedValue([
+    buildListItem("n1", "a1"),
+  ]);
+  nativeModule.getDisplayedNotifications.mockResolvedValue([
     buildListItem("n2", "a2"),
     { notification: { id: "group_summary" } },
   ]);
@@ -87,12 +93,12 @@ test("lists scheduled and displayed notifications that belong to an account", as
 });
 
 test("Android uses an inexact alarm, which needs no permission", async () => {
-  const { native, notifier } = setUpNotifier("android");
+  const { nativeModule, notifier } = setUpNotifier("android");
   const { AlarmType } = require("@notifee/react-native");
 
   await notifier.schedule("refill", "a1", NOW + HOUR_MS, CONTENT);
 
-  const [, trigger] = native.createTriggerNotification.mock.lastCall;
+  const [, trigger] = nativeModule.createTriggerNotification.mock.lastCall;
   expect(trigger.alarmManager.type).toBe(AlarmType.SET_AND_ALLOW_WHILE_IDLE);
 });
 
@@ -105,23 +111,25 @@ test.each([
 ])(
   "Android posts %s to the channel %s, which it creates",
   async (kind, channelId) => {
-    const { native, notifier } = setUpNotifier("android");
+    const { nativeModule, notifier } = setUpNotifier("android");
 
     await notifier.fireNow(kind, "a1", CONTENT);
 
-    expect(native.createChannel.mock.lastCall[0].id).toBe(channelId);
-    expect(native.displayNotification.mock.lastCall[0].android.channelId).toBe(
-      channelId,
-    );
+    expect(nativeModule.createChannel.mock.lastCall[0].id).toBe(channelId);
+    expect(
+      nativeModule.displayNotification.mock.lastCall[0].android.channelId,
+    ).toBe(channelId);
   },
 );
 
 test("an Android notification has the app's icon and opens the app", async () => {
-  const { native, notifier } = setUpNotifier("android");
+  const { nativeModule, notifier } = setUpNotifier("android");
 
   await notifier.fireNow("refill", "a1", CONTENT);
 
-  expect(native.displayNotification.mock.lastCall[0].android).toMatchObject({
+  expect(
+    nativeModule.displayNotification.mock.lastCall[0].android,
+  ).toMatchObject({
     smallIcon: "ic_notification",
     pressAction: { launchActivity: "default" },
   });
@@ -133,7 +141,7 @@ test.each([
 ])(
   "%s receives markup in an account name as %s",
   async (platformName, expected) => {
-    const { native, notifier } = setUpNotifier(platformName);
+    const { nativeModule, notifier } = setUpNotifier(platformName);
 
     await notifier.fireNow("refill", "a1", {
       id: "n1",
@@ -141,7 +149,7 @@ test.each([
       body: "R&D <b>",
     });
 
-    expect(native.displayNotification.mock.lastCall[0]).toMatchObject({
+    expect(nativeModule.displayNotification.mock.lastCall[0]).toMatchObject({
       title: expected,
       body: expected,
     });

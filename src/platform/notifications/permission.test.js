@@ -2,9 +2,11 @@ import { createFakeKeyValueStore } from "@test/fakes/fakeKeyValueStore";
 import { installNativeModuleMocks } from "@test/native/nativeModuleMocks";
 
 const setUpPermission = (platformName, authorizationStatus) => {
-  const native = installNativeModuleMocks(platformName).NotifeeApiModule;
-  native.getNotificationSettings.mockResolvedValue({ authorizationStatus });
-  native.requestPermission.mockResolvedValue({ authorizationStatus });
+  const nativeModule = installNativeModuleMocks(platformName).NotifeeApiModule;
+  nativeModule.getNotificationSettings.mockResolvedValue({
+    authorizationStatus,
+  });
+  nativeModule.requestPermission.mockResolvedValue({ authorizationStatus });
   return require("./permission");
 };
 

@@ -16,8 +16,8 @@ beforeEach(() => {
 });
 
 const createEmitter = (platformName = "ios", initialNotification = null) => {
-  const native = installNativeModuleMocks(platformName).NotifeeApiModule;
-  native.getInitialNotification.mockResolvedValue(initialNotification);
+  const nativeModule = installNativeModuleMocks(platformName).NotifeeApiModule;
+  nativeModule.getInitialNotification.mockResolvedValue(initialNotification);
   return require("./pressEmitter").createPressEmitter({ getTime: () => now });
 };
 

@@ -1,6 +1,6 @@
 import { findWindowRecord, WINDOWS } from "@domain/windows";
 
-// The domain rules follow these references without checking them.
+// src/domain assumes that these references between records are valid.
 
 export const hasValidAccountIds = ({
   accounts,

@@ -13,7 +13,7 @@ const StatementPage = ({ title, summary, items }) => {
   return (
     <Screen>
       <StackHeader title={title} />
-      {/* It has no control, so a keyboard can scroll it only if it takes focus itself. */}
+      {/* The content has no focusable child, so keyboard scrolling needs tabIndex. */}
       <ScrollContent tabIndex={0}>
         <View style={[styles.summary, { backgroundColor: colors.accent }]}>
           <AppText variant="banner" color="accentText">

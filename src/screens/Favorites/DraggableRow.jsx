@@ -16,7 +16,7 @@ const INDEX_OFFSET_BY_ACTION = { moveUp: -1, moveDown: 1 };
 
 const clampValue = (value, maximum) => Math.min(Math.max(value, 0), maximum);
 
-/** `displayIndex` differs from `index` while the row makes room for another one that is dragged. */
+/** `displayIndex` differs from `index` while a dragged row displaces this one. */
 const DraggableRow = ({
   account,
   index,
@@ -38,7 +38,7 @@ const DraggableRow = ({
 
   const panGesture = usePanGesture({
     testID: `drag-${account.id}`,
-    // The scroll view starts at about 10 points; the handle must win before that.
+    // Below the scroll view's threshold of about 10 points, so this gesture activates first.
     minDistance: 2,
     onActivate: () => onDragOver(index),
     onUpdate: (event) => {

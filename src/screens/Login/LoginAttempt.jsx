@@ -26,7 +26,7 @@ const LoginAttempt = ({ target, onSaved, onRestart }) => {
   const { step, updateSession, captureLogin, saveLogin, showFailure } =
     useLoginCapture(target, onSaved);
   const hasStepSheet = STEPS_WITH_SHEET.includes(step.name);
-  // The account is stored by now, so the login can no longer be cancelled.
+  // The "saving" step writes the account, so it cannot be cancelled.
   const isSaving = step.name === "saving";
 
   const closeSheet = () => {

@@ -7,7 +7,7 @@ import ScreenFooter from "@components/ScreenFooter";
 import { LOGIN_HINTS } from "@domain/providers";
 import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
 
-/** Says what to expect on the login page, and gives its space to the page while the user types. */
+/** The provider's login hint. It is hidden while the keyboard is visible. */
 const LoginHint = ({ provider, onPasteLink }) => {
   const isKeyboardVisible = useIsKeyboardVisible();
   if (isKeyboardVisible) {

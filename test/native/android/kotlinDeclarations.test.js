@@ -20,7 +20,7 @@ const javaScriptSource = listFiles(
   .join("\n");
 
 /** Converts "name(first, second)" to "name/2". A Kotlin promise is no JavaScript argument. */
-const toSignature = (text) => {
+const formatSignature = (text) => {
   const [name, ...parameters] = text.split(/[(),]/).map((part) => part.trim());
   const argumentCount = parameters.filter(
     (parameter) => parameter && parameter !== "promise: Promise",
@@ -38,9 +38,9 @@ test("the module's promise methods match the JavaScript calls by name and argume
     /leewayModule\s*\.(\w+\([^)]*\))/g,
   );
 
-  expect(methods.map(toSignature)).toContain("scheduleHeadlessTask/2");
-  expect(new Set(calls.map(toSignature))).toEqual(
-    new Set(methods.map(toSignature)),
+  expect(methods.map(formatSignature)).toContain("scheduleHeadlessTask/2");
+  expect(new Set(calls.map(formatSignature))).toEqual(
+    new Set(methods.map(formatSignature)),
   );
 });
 

@@ -25,7 +25,7 @@ const listDefinitions = (filePath) => {
 
 const definitions = listFiles("res", /\.(xml|png)$/).flatMap(listDefinitions);
 
-const toCamelCase = (name) =>
+const convertToCamelCase = (name) =>
   name.replace(/_(\w)/g, (match, letter) => letter.toUpperCase());
 
 test("every XML file is well formed", () => {
@@ -62,7 +62,10 @@ test.each([
   const [resources] = readXml(`res/${directory}/colors.xml`).resources;
 
   const colors = Object.fromEntries(
-    resources.color.map((color) => [toCamelCase(color.name), color["#text"]]),
+    resources.color.map((color) => [
+      convertToCamelCase(color.name),
+      color["#text"],
+    ]),
   );
 
   expect(expectedColors).toMatchObject(colors);

@@ -19,7 +19,7 @@ const MESSAGES = {
   },
 };
 
-/** Holds the chart's space. It is blank while `reason` is "loading". */
+/** Has the chart's height, to prevent a layout shift. It is blank while `reason` is "loading". */
 const ChartPlaceholder = ({ reason }) => {
   const message = MESSAGES[reason];
   return (

@@ -44,5 +44,5 @@ const ChartPlot = ({ series, width }) => {
   );
 };
 
-// Moving a finger over the chart must not rebuild its paths.
+// Memoized, so that a touch on the chart does not rebuild its paths.
 export default memo(ChartPlot);

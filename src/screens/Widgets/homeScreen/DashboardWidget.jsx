@@ -2,14 +2,14 @@ import { StyleSheet, View } from "react-native";
 import PercentText from "@components/PercentText";
 import ProviderTile from "@components/ProviderTile";
 import AccountRing from "@components/widgets/AccountRing";
-import { useIsNarrowWindow } from "@components/widgets/useIsNarrowWindow";
+import { useIsNarrowScreen } from "@components/widgets/useIsNarrowScreen";
 import { widgetStyles } from "@components/widgets/widgetStyles";
 import WidgetText from "@components/widgets/WidgetText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
 import ListWidget from "./ListWidget";
 
 const DashboardCell = ({ account }) => {
-  const ringSize = useIsNarrowWindow() ? 49 : 54;
+  const ringSize = useIsNarrowScreen() ? 49 : 54;
   const { left } = getWidgetLimit(account);
   return (
     <View style={widgetStyles.centered}>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import UsageBar from "@components/UsageBar";
 import AccountLabel from "@components/widgets/AccountLabel";
 import LiveText from "@components/widgets/LiveText";
-import { useIsNarrowWindow } from "@components/widgets/useIsNarrowWindow";
+import { useIsNarrowScreen } from "@components/widgets/useIsNarrowScreen";
 import { formatReset } from "@components/widgets/widgetContent";
 import { widgetStyles } from "@components/widgets/widgetStyles";
 import WidgetText from "@components/widgets/WidgetText";
@@ -19,7 +19,7 @@ import ListWidget from "./ListWidget";
 const MEDIUM_SIZE_CAPACITY = 2;
 
 const LimitMeter = ({ limit, isAndroid }) => {
-  const windowLabels = useIsNarrowWindow()
+  const windowLabels = useIsNarrowScreen()
     ? SHORT_WINDOW_LABELS
     : WINDOW_METER_LABELS;
   return (

@@ -5,7 +5,7 @@ import PercentText from "@components/PercentText";
 import AgeText from "@components/widgets/AgeText";
 import LiveText from "@components/widgets/LiveText";
 import Placeholder from "@components/widgets/Placeholder";
-import { useIsNarrowWindow } from "@components/widgets/useIsNarrowWindow";
+import { useIsNarrowScreen } from "@components/widgets/useIsNarrowScreen";
 import { accentColors } from "@components/widgets/widgetColors";
 import {
   formatAvailability,
@@ -23,7 +23,7 @@ import { WINDOW_METER_LABELS } from "@domain/windows";
 import { ColorsContext } from "@hooks/useColors";
 
 const RecommendedWidget = ({ name, entry, isAndroid }) => {
-  const isNarrowWindow = useIsNarrowWindow();
+  const isNarrowScreen = useIsNarrowScreen();
   const { account, isExhausted, title, note } = getRecommendationContent(entry);
   const frameProps = {
     name,
@@ -39,7 +39,7 @@ const RecommendedWidget = ({ name, entry, isAndroid }) => {
   }
 
   const { left, window } = getWidgetLimit(account);
-  // The value gives up height to the note and the age.
+  // The height is fixed, so valueSize decreases when the note or the age is shown.
   const valueSize = (note ? 34 : 48) - (account.showsAge ? 8 : 0);
   const exhaustedCaption = isAndroid ? "Next refill" : "Next available";
   return (
@@ -50,7 +50,7 @@ const RecommendedWidget = ({ name, entry, isAndroid }) => {
           {isExhausted ? (
             <LiveText
               variant="title"
-              size={isNarrowWindow ? 15 : 17}
+              size={isNarrowScreen ? 15 : 17}
               numberOfLines={2}
               formatText={(clock) => formatAvailability(entry, clock)}
             />

@@ -17,13 +17,13 @@ import WidgetText from "@components/widgets/WidgetText";
 import { getWidgetLimit } from "@domain/widgetTimeline";
 import OverflowBadge from "../OverflowBadge";
 
-const CAPACITY = 2;
+const VISIBLE_ROW_COUNT = 2;
 
 const SmartStackWidget = ({ name, entry }) => (
   <WidgetFrame
     name={name}
     getLabel={(clock) =>
-      describeList(entry.accounts, CAPACITY, (account) =>
+      describeList(entry.accounts, VISIBLE_ROW_COUNT, (account) =>
         describeAccount(account, clock),
       )
     }
@@ -38,9 +38,9 @@ const SmartStackWidget = ({ name, entry }) => (
             : "5-hour left"
         }
       />
-      <OverflowBadge count={entry.accounts.length - CAPACITY} />
+      <OverflowBadge count={entry.accounts.length - VISIBLE_ROW_COUNT} />
     </View>
-    {entry.accounts.slice(0, CAPACITY).map((account) => (
+    {entry.accounts.slice(0, VISIBLE_ROW_COUNT).map((account) => (
       <View key={account.id} style={widgetStyles.row}>
         <AccountLabel account={account} style={widgetStyles.fill} />
         <WidgetText variant="label">{formatTaggedPercent(account)}</WidgetText>

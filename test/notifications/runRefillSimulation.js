@@ -99,7 +99,11 @@ const describeDelivery = (
 });
 
 /** Runs `commands` on the real store. Returns the notifier's deliveries and the oracle's refills. */
-export const runSimulation = async ({ startTime, quietHold, commands }) => {
+export const runRefillSimulation = async ({
+  startTime,
+  quietHold,
+  commands,
+}) => {
   const simulation = await startSimulation(startTime, {
     refillNotify: true,
     lowQuotaNotify: true,

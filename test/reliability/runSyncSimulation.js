@@ -16,7 +16,7 @@ const STEP_COUNT = (30 * DAY_MS) / STEP_DURATION_MS;
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** Generates one of `values` a quarter of the time, and otherwise null. */
-const generateOccasionally = (values) =>
+const createOptionalArbitrary = (values) =>
   fc.oneof(
     { weight: 3, arbitrary: fc.constant(null) },
     { weight: 1, arbitrary: fc.constantFrom(...values) },
@@ -25,7 +25,7 @@ const generateOccasionally = (values) =>
 const generateSteps = () =>
   fc.sample(
     fc.record({
-      deviceEvent: generateOccasionally([
+      deviceEvent: createOptionalArbitrary([
         "offline",
         "locked",
         "lockedDuringFetch",
@@ -36,7 +36,7 @@ const generateSteps = () =>
         Object.fromEntries(
           USERS.map(({ userId }) => [
             userId,
-            generateOccasionally(SERVER_FAULTS),
+            createOptionalArbitrary(SERVER_FAULTS),
           ]),
         ),
       ),
@@ -91,9 +91,9 @@ const runStep = async (app, providers, step) => {
 
 /**
  * Syncs nine accounts in the background every 6 hours for 30 days. Needs fake timers.
- * Resolves to each step with what it left behind, and to the faults that took effect.
+ * Resolves to each step with its resulting state, and to the faults that took effect.
  */
-export const runSimulation = async (server) => {
+export const runSyncSimulation = async (server) => {
   const events = new Set();
   const recordEvent = (event) => events.add(event);
   const app = await startRealSourceApp(server);
