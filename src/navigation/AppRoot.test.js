@@ -61,12 +61,20 @@ describe("unreadable data", () => {
   test.each([
     [INVALID_DOCUMENT, /saved data is damaged/],
     [NEWER_DOCUMENT, /saved by a newer version/],
-  ])("%s is explained and left unchanged", async (text, expectedText) => {
-    const { services } = await launchWithDocument(text);
+  ])("%s is explained", async (text, expectedText) => {
+    await launchWithDocument(text);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    expect(await services.keyValueStore.getItem(STATE_KEY)).toBe(text);
   });
+
+  test.each([INVALID_DOCUMENT, NEWER_DOCUMENT])(
+    "%s is left unchanged",
+    async (text) => {
+      const { services } = await launchWithDocument(text);
+
+      expect(await services.keyValueStore.getItem(STATE_KEY)).toBe(text);
+    },
+  );
 
   test("is deleted, with the logins, after Start over is confirmed", async () => {
     const { services } = await launchWithDocument(INVALID_DOCUMENT);

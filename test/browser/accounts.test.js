@@ -14,7 +14,8 @@ const readPublishedNames = async (page) => {
   return accounts.map(({ name }) => name);
 };
 
-test("adds, renames and removes an account", async (testContext) => {
+/** Adds Claude "Work" through the screens, and resolves to the page on its Account detail. */
+const addWorkAccount = async (testContext) => {
   const page = await openPage(testContext, { scenario: "empty" });
 
   await pressButton(page, "Add account");
@@ -22,15 +23,32 @@ test("adds, renames and removes an account", async (testContext) => {
   await page.getByRole("textbox", { name: "Name" }).fill("Work");
   await pressButton(page, "Continue to Claude");
   await pressButton(page, "Sign in as test user");
-  await pressButton(page, "Rename");
+  await page.getByRole("button", { name: "Rename" }).waitFor();
+  return page;
+};
+
+test("adds an account", async (testContext) => {
+  const page = await addWorkAccount(testContext);
+
   assert.deepEqual(await readPublishedNames(page), ["Work"]);
+});
+
+test("renames an account", async (testContext) => {
+  const page = await addWorkAccount(testContext);
+  await pressButton(page, "Rename");
 
   await page.getByRole("textbox", { name: "Name" }).fill("Office");
   await pressButton(page, "Save");
+
   assert.deepEqual(await readPublishedNames(page), ["Office"]);
+});
+
+test("removes an account", async (testContext) => {
+  const page = await addWorkAccount(testContext);
 
   await pressButton(page, "Remove account");
   await pressButton(page, "Remove");
+
   await page.getByRole("heading", { name: "No accounts connected" }).waitFor();
   assert.deepEqual(await readPublishedNames(page), []);
 });

@@ -103,13 +103,14 @@ describe("in 30 days of faults", () => {
     expect(wrongUsage).toBeUndefined();
   });
 
-  test("every sync request completes, and leaves no fetch or timer running", () => {
-    for (const {
-      failedFlushSteps,
-      syncingUserIds,
-      timerCount,
-    } of simulation.steps) {
-      expect(failedFlushSteps).toEqual([]);
+  test("no flush step fails", () => {
+    expect(
+      simulation.steps.flatMap(({ failedFlushSteps }) => failedFlushSteps),
+    ).toEqual([]);
+  });
+
+  test("no sync leaves a fetch or timer running", () => {
+    for (const { syncingUserIds, timerCount } of simulation.steps) {
       expect(syncingUserIds).toEqual([]);
       expect(timerCount).toBe(0);
     }

@@ -168,17 +168,31 @@ describe("the notification offer", () => {
     return app;
   };
 
-  test("requests the permission and turns on refill and login notifications", async () => {
-    const { store, services } = await launchBeforePrompt("granted");
+  test("requests the permission", async () => {
+    const { services } = await launchBeforePrompt("granted");
 
     await pressButton("Turn on");
 
     expect(await services.notifier.getPermission()).toBe("granted");
+  });
+
+  test("turns on refill and login notifications", async () => {
+    const { store } = await launchBeforePrompt("granted");
+
+    await pressButton("Turn on");
+
     expect(store.getState().settings).toMatchObject({
       refillNotify: true,
       loginNotify: true,
       lowQuotaNotify: false,
     });
+  });
+
+  test("disappears after Turn on", async () => {
+    await launchBeforePrompt("granted");
+
+    await pressButton("Turn on");
+
     expect(queryButton("Turn on")).not.toBeOnTheScreen();
   });
 

@@ -22,11 +22,19 @@ const readIdentity = async (app) => {
 };
 
 describe("a new login", () => {
+  test("preselects the default organization", async () => {
+    await launchApp();
+    await startLogin("Claude", "Work");
+
+    await pressButton("Several organizations");
+
+    expect(screen.getByRole("radio", { name: "Personal" })).toBeChecked();
+  });
+
   test("saves the organization that the user chooses", async () => {
     const app = await launchApp();
     await startLogin("Claude", "Work");
     await pressButton("Several organizations");
-    expect(screen.getByRole("radio", { name: "Personal" })).toBeChecked();
 
     await pressControl("radio", "Example Studio");
     await pressButton("Use this organization");

@@ -20,6 +20,11 @@ describe.each(["RecommendedWidget", "ComparisonWidget", "DetailsWidget"])(
       const { tree } = await drawWidget(widgetName, []);
 
       expect(listTexts(tree)).toEqual(["No accounts", "Tap to add one"]);
+    });
+
+    test("links to the Overview when there is no account", async () => {
+      const { tree } = await drawWidget(widgetName, []);
+
       expect(tree.props.clickActionData).toEqual({ uri: "leeway://overview" });
     });
 
