@@ -93,6 +93,16 @@ describe("web data", () => {
     expect(leewayModule.clearWebData).toHaveBeenCalledTimes(2);
   });
 
+  test("is kept when reloadCount mounts a new web view", async () => {
+    await renderLogin();
+    const previousWebView = queryWebView();
+
+    screen.rerender(<LoginView {...props} reloadCount={1} />);
+
+    expect(queryWebView()).not.toBe(previousWebView);
+    expect(leewayModule.clearWebData).toHaveBeenCalledTimes(1);
+  });
+
   test("is kept when the url prop changes", async () => {
     await renderLogin();
 

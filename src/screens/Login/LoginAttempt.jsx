@@ -14,13 +14,14 @@ import LoginPage from "./LoginPage";
 import PasteLinkSheet from "./PasteLinkSheet";
 import StepSheet from "./StepSheet";
 import { useLoginCapture } from "./useLoginCapture";
+import { usePageLoad } from "./usePageLoad";
 
 const STEPS_WITH_SHEET = ["organizations", "duplicate", "different_user"];
 
 const LoginAttempt = ({ target, onSaved, onRestart }) => {
   const { provider } = target;
   const source = useServices().usageSources[provider];
-  const [url, setUrl] = useState(source.loginUrl);
+  const pageLoad = usePageLoad(source.loginUrl);
   const [currentUrl, setCurrentUrl] = useState(source.loginUrl);
   const [sheetName, setSheetName] = useState(null);
   const { step, updateSession, captureLogin, saveLogin, showFailure } =
@@ -40,15 +41,15 @@ const LoginAttempt = ({ target, onSaved, onRestart }) => {
   const handleCookiesRead = (session) => {
     updateSession(session);
     const detection = source.detectLogin(session);
-    if (detection.state === "redirect") {
-      setUrl(detection.url);
+    if (detection.state === "redirect" && detection.url !== pageLoad.url) {
+      pageLoad.loadUrl(detection.url);
     } else if (detection.state === "ready" && step.name === "browsing") {
       captureLogin();
     }
   };
 
   const openLink = (linkUrl) => {
-    setUrl(linkUrl);
+    pageLoad.loadUrl(linkUrl);
     closeSheet();
   };
 
@@ -103,7 +104,7 @@ const LoginAttempt = ({ target, onSaved, onRestart }) => {
       />
       <LoginPage
         provider={provider}
-        url={url}
+        pageLoad={pageLoad}
         cookieUrl={source.cookieUrl}
         stepName={step.name}
         onUrlChange={setCurrentUrl}

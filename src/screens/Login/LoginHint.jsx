@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { MAX_CHROME_FONT_SCALE } from "@assets/fonts";
-import { spacing } from "@assets/layout";
+import { FILL_WRAPPING_ROW, spacing } from "@assets/layout";
 import AppText from "@components/AppText";
 import PillButton from "@components/PillButton";
 import ScreenFooter from "@components/ScreenFooter";
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" },
+  text: { ...FILL_WRAPPING_ROW, flexBasis: "50%" },
 });
 
 export default LoginHint;

@@ -18,7 +18,7 @@ import { selectIsOnline } from "@redux/selectors";
 /** The provider's page. Messages cover it instead of replacing it, since an unmount clears its web data. */
 const LoginPage = ({
   provider,
-  url,
+  pageLoad: { url, reloadCount, hasFailed, loadUrl, reportFailure },
   stepName,
   onRestart,
   ...loginViewProps
@@ -28,7 +28,6 @@ const LoginPage = ({
   const { credentialStore } = useDeviceTerms();
   const isOnline = useSelector(selectIsOnline);
   const [isLoading, setIsLoading] = useState(true);
-  const [failedUrl, setFailedUrl] = useState(null);
   const providerName = PROVIDER_NAMES[provider];
 
   const renderMessage = () => {
@@ -63,13 +62,18 @@ const LoginPage = ({
       );
     }
     return (
-      failedUrl === url && (
+      hasFailed && (
         <EmptyState
           icon={CloudOff}
           title="Couldn't load the page"
           body={`${providerName}'s sign-in page didn't open. Check your connection and try again.`}
         >
-          <PillButton title="Reload page" onPress={onRestart} />
+          <PillButton title="Reload page" onPress={() => loadUrl(url)} />
+          <PillButton
+            title="Start over"
+            variant="secondary"
+            onPress={onRestart}
+          />
         </EmptyState>
       )
     );
@@ -91,8 +95,9 @@ const LoginPage = ({
         <LoginView
           provider={provider}
           url={url}
+          reloadCount={reloadCount}
           onLoadingChange={setIsLoading}
-          onLoadError={() => setFailedUrl(url)}
+          onLoadError={reportFailure}
           {...loginViewProps}
         />
       </View>

@@ -139,6 +139,15 @@ describe("a pasted link", () => {
     expect(getPageUrl(app)).toBe(app.services.usageSources.claude.loginUrl);
   });
 
+  test("loads again when it is pasted twice", async () => {
+    const app = await openLoginPage();
+    await pasteLink(EMAILED_LINK);
+
+    await pasteLink(EMAILED_LINK);
+
+    expect(getLoginViewProps(app.services).reloadCount).toBe(1);
+  });
+
   test("replaces the message of an earlier load failure", async () => {
     const app = await openLoginPage();
     await sendPageEvent(app, "onLoadError");
