@@ -37,7 +37,7 @@ export const sessionSlice = createSlice({
     linkHandled: (session) => {
       session.pendingUrl = null;
     },
-    flushFailed: (session, { payload: stepNames }) => {
+    flushFinished: (session, { payload: stepNames }) => {
       session.failedFlushSteps = stepNames;
     },
     historyChanged: (session) => {
@@ -62,6 +62,6 @@ export const {
   permissionRead,
   linkOpened,
   linkHandled,
-  flushFailed,
+  flushFinished,
   historyChanged,
 } = sessionSlice.actions;

@@ -1,6 +1,6 @@
 import { buildWidgetSnapshot } from "@domain/widgetSnapshot";
 import { selectIsLoaded } from "../selectors";
-import { flushFailed } from "../slices/sessionSlice";
+import { flushFinished } from "../slices/sessionSlice";
 import { recordHistory, removeOrphanedHistory } from "./historyThunks";
 import { reconcileNotifications } from "./notificationThunks";
 import { saveState } from "./stateThunks";
@@ -42,8 +42,6 @@ export const flushChanges =
           failedSteps.push(name);
         }
       }
-      if (failedSteps.length > 0) {
-        dispatch(flushFailed(failedSteps));
-      }
+      dispatch(flushFinished(failedSteps));
       return failedSteps.length === 0;
     });

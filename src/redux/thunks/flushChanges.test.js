@@ -143,3 +143,15 @@ test("reads no history before the snapshot is published", async () => {
   await sync;
   expect(getItem).toHaveBeenCalledWith(historyKey);
 });
+
+test("a successful flush clears the report of a failed one", async () => {
+  const { services, requestSync, getState } = await startStoreApp();
+  jest
+    .spyOn(services.widgetBridge, "publishSnapshot")
+    .mockRejectedValueOnce(new Error("Write failed"));
+  await requestSync();
+
+  await requestSync();
+
+  expect(getState().session.failedFlushSteps).toEqual([]);
+});
