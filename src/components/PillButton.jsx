@@ -29,6 +29,7 @@ const PillButton = ({
   return (
     <AppPressable
       disabled={disabled || isBusy}
+      aria-label={title}
       aria-busy={isBusy}
       style={[
         styles.button,

@@ -7,7 +7,7 @@ import AppPressable from "./AppPressable";
 import AppText from "./AppText";
 
 /** `options` are { value, title, accessibilityLabel }. The track is shorter than the touch targets. */
-const SegmentedControl = ({ label, options, value, onChange }) => {
+const SegmentedControl = ({ label, options, value, onChange, style }) => {
   const colors = useColors();
   const { haptics } = useServices();
 
@@ -17,7 +17,7 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
   };
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.control}>
+    <View role="radiogroup" aria-label={label} style={[styles.control, style]}>
       <View style={[styles.track, { backgroundColor: colors.track }]} />
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -43,7 +43,6 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
               <AppText
                 variant="captionStrong"
                 numberOfLines={1}
-                adjustsFontSizeToFit
                 color={isSelected ? "text" : "trackText"}
                 maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
               >
@@ -58,7 +57,7 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  control: { flexGrow: 1, flexDirection: "row", paddingHorizontal: 2 },
+  control: { flexDirection: "row", paddingHorizontal: 2 },
   track: {
     position: "absolute",
     top: 7,
@@ -70,7 +69,7 @@ const styles = StyleSheet.create({
   option: { flexGrow: 1, flexShrink: 1, paddingVertical: 9 },
   segment: {
     alignItems: "center",
-    paddingHorizontal: 9,
+    paddingHorizontal: 4,
     paddingVertical: 4,
     borderRadius: radii.pill,
   },

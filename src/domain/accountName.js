@@ -3,6 +3,9 @@ import { PROVIDER_NAMES } from "./providers";
 
 export const MAX_NAME_LENGTH = 30;
 
+// Whitespace, zero-width characters and direction marks.
+const INVISIBLE_TEXT_PATTERN = /^[\s\u200B-\u200F\u202A-\u202E\u2060-\u206F]*$/;
+
 /** Pasted text can hold line breaks, tabs and zero-width spaces; a name is one visible line. */
 export const normalizeAccountName = (name) =>
   name
@@ -18,11 +21,10 @@ export const getNameLength = (name) => [...normalizeAccountName(name)].length;
  * `id` is the account being renamed, and is absent for a new account.
  */
 export const getNameError = ({ id, provider, name }, accounts) => {
-  const nameLength = getNameLength(name);
-  if (nameLength === 0) {
+  if (INVISIBLE_TEXT_PATTERN.test(name)) {
     return "Enter a name for this account.";
   }
-  if (nameLength > MAX_NAME_LENGTH) {
+  if (getNameLength(name) > MAX_NAME_LENGTH) {
     return `Use ${MAX_NAME_LENGTH} characters or fewer.`;
   }
   const lowercaseName = normalizeAccountName(name).toLowerCase();

@@ -29,6 +29,7 @@ test.each([
   ["no characters", ""],
   ["only spaces", "   "],
   ["only a zero-width space", "\u200B"],
+  ["only a zero-width joiner", "\u200D"],
 ])("a name with %s is refused", (_description, name) => {
   expect(validateName(name)).toBe("Enter a name for this account.");
 });

@@ -9,8 +9,11 @@ export const PROVIDER_NAMES = {
 /** The product that the limits apply to, where it is not the whole subscription. */
 export const METERED_PRODUCTS = { chatgpt: "Codex" };
 
-export const getAccountTitle = ({ provider, name }) =>
-  `${PROVIDER_NAMES[provider]} ${name}`;
+/** "Claude Work", or only "Claude" for an account that is named after its provider. */
+export const getAccountTitle = ({ provider, name }, separator = " ") =>
+  name.toLowerCase() === provider
+    ? PROVIDER_NAMES[provider]
+    : PROVIDER_NAMES[provider] + separator + name;
 
 /** What to expect on each provider's login page. */
 export const LOGIN_HINTS = {

@@ -37,9 +37,11 @@ const AppNavigator = () => {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
+        {/* From iOS 26, a drag across the chart would otherwise start the back gesture. */}
         <Stack.Screen
           name={ROUTES.accountDetail}
           component={AccountDetailScreen}
+          options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name={ROUTES.addAccount} component={AddAccountScreen} />
         {/* An accidental back swipe would discard a login in progress. */}

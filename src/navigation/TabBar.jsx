@@ -1,10 +1,19 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { MAX_CHROME_FONT_SCALE } from "@assets/fonts";
 import { spacing } from "@assets/layout";
 import AppIcon from "@components/AppIcon";
 import AppPressable from "@components/AppPressable";
 import AppText from "@components/AppText";
 import { useColors } from "@hooks/useColors";
+
+// iOS has no trait for the tab role, so the label carries it.
+const getRoleProps = (title, index, tabCount) =>
+  Platform.OS === "ios"
+    ? {
+        role: "button",
+        "aria-label": `${title}, tab, ${index + 1} of ${tabCount}`,
+      }
+    : { role: "tab" };
 
 const TabBar = ({ state, descriptors, navigation, insets }) => {
   const colors = useColors();
@@ -28,7 +37,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
         return (
           <AppPressable
             key={route.key}
-            role="tab"
+            {...getRoleProps(title, index, state.routes.length)}
             aria-selected={isSelected}
             onPress={() => openTab(route)}
             style={styles.tab}

@@ -156,7 +156,9 @@ test("a Resets link opens that tab from a cold start", async () => {
 
   await relaunchApp(app);
 
-  expect(screen.getByRole("tab", { name: "Resets" })).toBeSelected();
+  expect(
+    screen.getByRole("button", { name: "Resets, tab, 2 of 4" }),
+  ).toBeSelected();
 });
 
 test("a Resets link works again after the user has changed tabs", async () => {
@@ -166,7 +168,9 @@ test("a Resets link works again after the user has changed tabs", async () => {
 
   await openUrl(app, "leeway://resets");
 
-  expect(screen.getByRole("tab", { name: "Resets" })).toBeSelected();
+  expect(
+    screen.getByRole("button", { name: "Resets, tab, 2 of 4" }),
+  ).toBeSelected();
 });
 
 test("a link to a provider without accounts selects it on Add account", async () => {

@@ -46,6 +46,6 @@ describe("on Android", () => {
 
     await pressSystemBack();
 
-    expect(screen.getByRole("tab", { name: "Overview" })).toBeSelected();
+    expect(screen.getByLabelText(/^Overview, tab/)).toBeSelected();
   });
 });

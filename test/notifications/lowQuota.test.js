@@ -151,3 +151,34 @@ describe("low_quota at 04:00 with the hold on", () => {
     expect(app.listFireTimes("low_quota")).toEqual([]);
   });
 });
+
+describe("when the recommended account's week is low, low_quota", () => {
+  const lowWeekAccount = {
+    provider: "chatgpt",
+    name: "Team",
+    usage: buildUsageResult({
+      fiveLeft: 98,
+      fiveResetsAt: RESET_TIME,
+      weekLeft: 12,
+    }),
+  };
+
+  test("gives the weekly value", async () => {
+    const app = await startLowQuotaApp(buildUsage(8), [lowWeekAccount]);
+
+    expect(app.getDelivered("low_quota")).toMatchObject([
+      { body: "Claude Work is at 8%. ChatGPT Team has 12% left this week." },
+    ]);
+  });
+
+  test("names the alternative if there is one", async () => {
+    const app = await startLowQuotaApp(buildUsage(8), [
+      lowWeekAccount,
+      { provider: "gemini", name: "Study", usage: buildUsage(60) },
+    ]);
+
+    expect(app.getDelivered("low_quota")).toMatchObject([
+      { body: "Claude Work is at 8%. Gemini Study has 60% left." },
+    ]);
+  });
+});

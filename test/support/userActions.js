@@ -13,7 +13,7 @@ export const pressControl = (role, name) =>
 
 export const pressButton = (name) => pressControl("button", name);
 
-export const openTab = (name) => pressControl("tab", name);
+export const openTab = (name) => pressButton(new RegExp(`^${name}, tab`));
 
 export const openAccount = (title) => sendEvent(getCard(title), "press");
 

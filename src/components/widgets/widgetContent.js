@@ -102,10 +102,14 @@ export const formatReset = (
 export const formatAvailability = (
   { recommendation },
   { now, uses24HourClock },
+  isAndroid,
 ) => {
   const time = parseIsoTime(recommendation.availableAt);
   if (time === null) {
     return NO_VALUE;
+  }
+  if (isAndroid) {
+    return formatResetTime(time, { now, uses24HourClock });
   }
   const clockText = formatClockTime(time, uses24HourClock);
   return getDayOffset(time, now) === 0

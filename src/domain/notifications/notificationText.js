@@ -35,8 +35,14 @@ const describeLowQuota = (usage, window, usages) => {
   if (recommendation.kind !== "available") {
     return lowText;
   }
-  const otherUsage = recommendation.usage;
-  return `${lowText} ${getAccountTitle(otherUsage)} has ${getPrimaryLimit(otherUsage).left}% left.`;
+  const { alternative, lowLimit } = recommendation;
+  const otherUsage = alternative ?? recommendation.usage;
+  // A full 5-hour limit is of little use when the week is almost used up.
+  const valueText =
+    !alternative && lowLimit?.window === "weekly"
+      ? `${lowLimit.left}% left this week`
+      : `${getPrimaryLimit(otherUsage).left}% left`;
+  return `${lowText} ${getAccountTitle(otherUsage)} has ${valueText}.`;
 };
 
 const getLoginText = (usage, expiryPhrase) => ({

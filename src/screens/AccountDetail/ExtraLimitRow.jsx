@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "@assets/layout";
+import { FILL_WRAPPING_ROW, spacing } from "@assets/layout";
 import AppText from "@components/AppText";
 
 const ExtraLimitRow = ({ label, detail, value, children }) => (
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     alignItems: "baseline",
     columnGap: spacing.md,
   },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { ...FILL_WRAPPING_ROW },
 });
 
 export default ExtraLimitRow;

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { spacing } from "@assets/layout";
+import { FILL_WRAPPING_ROW, spacing } from "@assets/layout";
 import AppText from "@components/AppText";
 import Gauge from "@components/Gauge";
 import { getMeter } from "@domain/accountUsage";
@@ -75,7 +75,7 @@ const LimitColumn = ({ usage, window }) => {
 };
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, flexShrink: 1, alignItems: "center" },
+  column: { ...FILL_WRAPPING_ROW, alignItems: "center" },
   text: { textAlign: "center" },
   title: { marginTop: spacing.sm },
 });

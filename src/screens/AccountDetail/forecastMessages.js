@@ -48,7 +48,11 @@ export const listForecastMessages = (usage, clock) => {
       tone: "warning",
       ...describeRunOut(forecast, clock),
     }));
-  if (warnings.length > 0 || forecasts.length === 0) {
+  if (
+    warnings.length > 0 ||
+    forecasts.length === 0 ||
+    usage.limits.five_hour?.left === 0
+  ) {
     return warnings;
   }
   const subject =

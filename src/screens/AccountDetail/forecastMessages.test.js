@@ -73,3 +73,7 @@ test.each([
 ])("has no message for %s values", (_description, usageOptions) => {
   expect(listMessages(usageOptions)).toEqual([]);
 });
+
+test("does not call the week on pace while the 5-hour limit is used up", () => {
+  expect(listMessages({ fiveLeft: 0, weekLeft: 80 })).toEqual([]);
+});

@@ -76,5 +76,9 @@ const getExpiryMessage = ({ loginExpiresAt }, now) => ({
 export const listStatusMessages = (account, status, clock) =>
   [
     getStatusMessage(account, status, clock),
+    // `unavailable` outranks `error`, but a failed sync still needs its explanation.
+    status === "unavailable" &&
+      account.lastError &&
+      getStatusMessage(account, "error", clock),
     isLoginExpiring(account, clock.now) && getExpiryMessage(account, clock.now),
   ].filter(Boolean);

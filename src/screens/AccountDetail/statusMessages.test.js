@@ -71,3 +71,9 @@ test("drops the warning once the login has expired", () => {
     listMessages({ status: "expired", loginExpiresAt: NOW + DAY_MS }),
   ).toMatchObject([{ title: "Login expired" }]);
 });
+
+test("explains a failed sync of an unavailable account", () => {
+  expect(
+    listMessages({ status: "unavailable", lastError: "timeout" }),
+  ).toMatchObject([{ title: "Unavailable" }, { title: "Couldn't update" }]);
+});

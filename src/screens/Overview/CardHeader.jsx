@@ -3,7 +3,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Star from "lucide-react-native/icons/star";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSelector } from "react-redux";
-import { spacing } from "@assets/layout";
+import { FILL_WRAPPING_ROW, spacing } from "@assets/layout";
 import AccountName from "@components/AccountName";
 import AppIcon from "@components/AppIcon";
 import AppText from "@components/AppText";
@@ -60,8 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 5,
-    flexGrow: 1,
-    flexShrink: 1,
+    ...FILL_WRAPPING_ROW,
   },
   age: { flexDirection: "row", alignItems: "center", gap: 3 },
 });

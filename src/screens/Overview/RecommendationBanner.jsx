@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { radii, spacing } from "@assets/layout";
+import { FILL_WRAPPING_ROW, radii, spacing } from "@assets/layout";
 import AppIcon from "@components/AppIcon";
 import AppPressable from "@components/AppPressable";
 import AppText from "@components/AppText";
@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingVertical: 13,
   },
-  description: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  description: { ...FILL_WRAPPING_ROW, gap: 2 },
   value: { alignItems: "flex-end" },
   alternative: {
     flexDirection: "row",

@@ -1,9 +1,5 @@
 import { getPrimaryLimit } from "@domain/accountUsage";
-import {
-  getAccountTitle,
-  METERED_PRODUCTS,
-  PROVIDER_NAMES,
-} from "@domain/providers";
+import { getAccountTitle, METERED_PRODUCTS } from "@domain/providers";
 import { getRecommendation } from "@domain/recommendation";
 import {
   formatAge,
@@ -21,7 +17,7 @@ const describeWeek = ({ primaryWindow, limits }) =>
 
 const getAvailableContent = ({ usage, lowLimit, alternative }, now) => ({
   accountId: usage.id,
-  title: joinParts(PROVIDER_NAMES[usage.provider], usage.name),
+  title: getAccountTitle(usage, " · "),
   detail: joinParts(
     METERED_PRODUCTS[usage.provider],
     lowLimit && describeLowLimit(lowLimit),

@@ -4,7 +4,7 @@ import Bell from "lucide-react-native/icons/bell";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { LEVEL_TEXT_COLORS } from "@assets/colors";
-import { spacing } from "@assets/layout";
+import { FILL_WRAPPING_ROW, spacing } from "@assets/layout";
 import AccountName from "@components/AccountName";
 import AppIcon from "@components/AppIcon";
 import AppText from "@components/AppText";
@@ -77,13 +77,12 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     columnGap: spacing.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  name: { ...FILL_WRAPPING_ROW, flexBasis: 130 },
   limit: {
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
-    flexGrow: 1,
-    flexShrink: 1,
+    ...FILL_WRAPPING_ROW,
   },
   limitText: { flexShrink: 1 },
 });

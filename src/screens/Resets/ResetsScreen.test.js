@@ -90,7 +90,7 @@ test("marks no reset after the permission is revoked", async () => {
 test("points out a weekly allowance that will go unused", async () => {
   await openResets();
 
-  expect(screen.getByText(/93% will go unused/)).toBeOnTheScreen();
+  expect(screen.getByText(/93% may go unused/)).toBeOnTheScreen();
 });
 
 test("drops a reset once it has passed", async () => {

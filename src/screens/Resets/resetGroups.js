@@ -39,9 +39,12 @@ const getAccessibilityLabel = (row) =>
 const getHint = (reset, now) => {
   if (hasUnusedAllowance(reset, now)) {
     return {
-      text: `${reset.limit.left}% will go unused at this refill`,
+      text: `${reset.limit.left}% may go unused at this refill`,
       color: "normal",
     };
+  }
+  if (reset.limit.window === "five_hour" && reset.usage.isWeekExhausted) {
+    return { text: "Week used up", color: "lowText" };
   }
   return reset.usage.isDimmed
     ? { text: STATUS_LABELS[reset.usage.status], color: "lowText" }

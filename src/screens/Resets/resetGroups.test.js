@@ -49,7 +49,7 @@ describe("the hint", () => {
   test("appears when over half of a week lapses within 24 hours", () => {
     expect(
       getWeeklyRow({ weekLeft: 51, weekResetsAt: NOW + DAY_MS }).hint.text,
-    ).toMatch(/^51% will go unused/);
+    ).toMatch(/^51% may go unused/);
   });
 
   test.each([
@@ -94,4 +94,10 @@ describe("the bell", () => {
       false,
     );
   });
+});
+
+test("marks a 5-hour reset while the week is used up", () => {
+  const [fiveHourRow] = listGroups({ fiveLeft: 60, weekLeft: 0 })[0].rows;
+
+  expect(fiveHourRow.hint.text).toBe("Week used up");
 });

@@ -10,7 +10,7 @@ const MESSAGES = {
     body: "Each sync adds a point to this chart.",
   },
   not_running: {
-    title: "No window is running",
+    title: "No refill to count down to",
     body: "Choose 7, 30 or 90 days to see earlier use.",
   },
   failed: {

@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "@assets/layout";
+import { FILL_WRAPPING_ROW, spacing } from "@assets/layout";
 import Card from "@components/Card";
 import SegmentedControl from "@components/SegmentedControl";
 import { listLimits } from "@domain/accountUsage";
@@ -9,6 +9,7 @@ import { getCurrentSeries, getPastSeries } from "@domain/historySeries";
 import { HOUR_MS } from "@domain/time";
 import { WINDOW_TITLES } from "@domain/windows";
 import { useClockSelector } from "@hooks/useClockSelector";
+import { useScaledSize } from "@hooks/useScaledSize";
 import ChartPlaceholder from "./ChartPlaceholder";
 import HistoryChart from "./HistoryChart";
 import { useHistory } from "./useHistory";
@@ -37,6 +38,9 @@ const getPlaceholderReason = (historyStatus, series) => {
 /** `usage` must have at least one limit. */
 const HistoryCard = ({ usage }) => {
   const { status, samples } = useHistory(usage.id);
+  // Without a flexBasis, Yoga measures each control at the full width of the row.
+  const windowControlWidth = useScaledSize(118);
+  const rangeControlWidth = useScaledSize(196);
   const [selectedWindow, setSelectedWindow] = useState("weekly");
   const [range, setRange] = useState("current");
   // Whole hours keep a clock tick from drawing the chart again.
@@ -67,12 +71,14 @@ const HistoryCard = ({ usage }) => {
       <View style={styles.controls}>
         <SegmentedControl
           label="Limit"
+          style={[FILL_WRAPPING_ROW, { flexBasis: windowControlWidth }]}
           options={windowOptions}
           value={window}
           onChange={setSelectedWindow}
         />
         <SegmentedControl
           label="Period"
+          style={[FILL_WRAPPING_ROW, { flexBasis: rangeControlWidth }]}
           options={RANGE_OPTIONS}
           value={range}
           onChange={setRange}

@@ -116,7 +116,7 @@ test("switches to the 5-hour limit", async () => {
 test("points to the longer periods while no window is running", async () => {
   await launchAccountDetail({ weekLeft: 100, weekResetsAt: null });
 
-  expect(screen.getByText("No window is running")).toBeOnTheScreen();
+  expect(screen.getByText("No refill to count down to")).toBeOnTheScreen();
 });
 
 test("reports a history that cannot be read", async () => {

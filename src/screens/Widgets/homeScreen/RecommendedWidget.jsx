@@ -52,7 +52,9 @@ const RecommendedWidget = ({ name, entry, isAndroid }) => {
               variant="title"
               size={isNarrowScreen ? 15 : 17}
               numberOfLines={2}
-              formatText={(clock) => formatAvailability(entry, clock)}
+              formatText={(clock) =>
+                formatAvailability(entry, clock, isAndroid)
+              }
             />
           ) : (
             <PercentText left={left} size={valueSize} />
