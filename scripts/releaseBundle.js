@@ -52,8 +52,7 @@ const buildReleaseBundle = (platform) => {
     ["--entry-file", "index.js"],
     ["--platform", platform],
     ["--dev", "false"],
-    // Set by EXTRA_PACKAGER_ARGS in ios/.xcode.env.
-    ["--minify", String(platform === "ios")],
+    ["--minify", "false"],
     // Metro's cache key does not cover babel.config.js.
     "--reset-cache",
     ["--bundle-output", bundlePath],
