@@ -5,7 +5,7 @@ import { createJsonSchema, parseOrNull } from "./schemas";
 import { createSessionClient } from "./sessionClient";
 
 const SessionDataSchema = createJsonSchema(
-  v.looseObject({ cookies: v.array(v.unknown()) }),
+  v.looseObject({ cookies: v.array(v.looseObject({ name: v.string() })) }),
 );
 
 /**

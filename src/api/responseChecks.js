@@ -1,7 +1,6 @@
-import { HOUR_MS, SECOND_MS } from "@domain/time";
+import { MAX_RETRY_AFTER_MS } from "@domain/syncPolicy";
+import { SECOND_MS } from "@domain/time";
 import { ProviderError } from "./failures";
-
-const MAX_RETRY_AFTER_MS = HOUR_MS;
 
 /** Retry-After is a number of seconds or an HTTP date. */
 const getRetryAfterMs = ({ headers, receivedAt }) => {

@@ -3,12 +3,12 @@ import { buildFailure } from "./failures";
 const ABSENT_WINDOW = { left: null, resetsAt: null };
 
 /** Returns null if time is null or outside the range of Date. */
-export const formatIsoTime = (time) =>
+export const serializeTime = (time) =>
   time === null ? null : new Date(time).toJSON();
 
 export const buildWindow = (usedPercent, resetsAt) => ({
   left: Math.min(100, Math.max(0, 100 - usedPercent)),
-  resetsAt: formatIsoTime(resetsAt),
+  resetsAt: serializeTime(resetsAt),
 });
 
 /** A plan with neither window is unavailable, and still reports its details. */

@@ -178,9 +178,12 @@ describe.each(PROVIDERS)("%s", (provider) => {
     expect(result).toEqual({ failure: "network", errorCode: "timeout" });
   });
 
-  test("requires a new login when sessionData is corrupt", async () => {
-    const result = await harness.fetchUsage({ sessionData: '{"cookies":' });
+  test.each(['{"cookies":', '{"cookies":[null]}'])(
+    "requires a new login for the corrupt sessionData %s",
+    async (sessionData) => {
+      const result = await harness.fetchUsage({ sessionData });
 
-    expect(result).toEqual({ failure: "auth", errorCode: "signed_out" });
-  });
+      expect(result).toEqual({ failure: "auth", errorCode: "signed_out" });
+    },
+  );
 });

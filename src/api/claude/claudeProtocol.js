@@ -1,6 +1,6 @@
 import { CLAUDE } from "@api/endpoints";
 import { ProviderError } from "@api/failures";
-import { formatIsoTime } from "@api/usageResult";
+import { serializeTime } from "@api/usageResult";
 import { parseLoginLink, parseOrganizations, parseUserId } from "./claudeLogin";
 import { parseClaudeUsage } from "./claudeUsage";
 
@@ -17,7 +17,7 @@ const getLoginExpiry = ({ cookies }) => {
   const loginCookie = cookies.find(
     (cookie) => isLoginCookie(cookie) && cookie.expiresAt !== null,
   );
-  return loginCookie ? formatIsoTime(loginCookie.expiresAt) : null;
+  return loginCookie ? serializeTime(loginCookie.expiresAt) : null;
 };
 
 const sendApiRequest = async (client, path) => {
