@@ -1,6 +1,5 @@
 import { createAccountLink } from "@domain/deepLinks";
-import { name as appName } from "../../../app.json";
-import { version } from "../../../package.json";
+import { name as appName, version } from "../../../app.json";
 import {
   getTarget,
   listSourceFiles,
@@ -48,7 +47,7 @@ describe.each([
     });
   });
 
-  test("has the version of package.json", () => {
+  test("has the version of app.json", () => {
     expect(info.CFBundleShortVersionString).toBe(version);
   });
 });
