@@ -5,7 +5,7 @@ import { PROVIDER_NAMES } from "@domain/providers";
 import AppText from "./AppText";
 
 // A longer name hides the provider's name. Every caller also shows a ProviderTile.
-const MAX_NAME_LENGTH_WITH_PROVIDER = 12;
+const MAX_NAME_LENGTH_WITH_PROVIDER = 10;
 
 const AccountName = ({ name, provider, variant = "bodyStrong" }) => (
   <View style={styles.line}>

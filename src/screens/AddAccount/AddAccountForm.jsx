@@ -27,7 +27,10 @@ const AddAccountForm = ({ accounts, initialProvider, onSubmit }) => {
   const providerName = PROVIDER_NAMES[provider];
 
   const scrollToName = () =>
-    scrollViewRef.current.scrollTo({ y: nameOffsetRef.current });
+    scrollViewRef.current.scrollTo({
+      y: nameOffsetRef.current,
+      animated: false,
+    });
 
   // The keyboard shrinks the scroll view, which can leave the focused field under its edge.
   const handleLayout = () => {

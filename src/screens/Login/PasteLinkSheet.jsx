@@ -28,7 +28,7 @@ const PasteLinkSheet = ({ parseLink, onOpenLink, onClose }) => {
         value={text}
         error={
           text === rejectedText
-            ? "That isn't Claude's sign-in link. It starts with https://claude.ai/magic-link."
+            ? "That isn't Claude's sign-in link, which starts with https://claude.ai/magic-link."
             : null
         }
         autoFocus

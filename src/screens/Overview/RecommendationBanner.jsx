@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { MAX_CHROME_FONT_SCALE } from "@assets/fonts";
 import { FILL_WRAPPING_ROW, radii, spacing } from "@assets/layout";
 import AppIcon from "@components/AppIcon";
 import AppPressable from "@components/AppPressable";
@@ -59,7 +60,13 @@ const RecommendationBanner = () => {
           )}
         </View>
         {valueLabel && (
-          <View style={styles.value}>
+          <View
+            style={
+              fontScale > MAX_CHROME_FONT_SCALE
+                ? styles.valueLine
+                : styles.value
+            }
+          >
             {countdown ? (
               <AppText
                 variant="title"
@@ -111,6 +118,13 @@ const styles = StyleSheet.create({
     paddingVertical: 13,
   },
   description: { ...FILL_WRAPPING_ROW, gap: 2 },
+  valueLine: {
+    width: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
   value: { alignItems: "flex-end" },
   alternative: {
     flexDirection: "row",

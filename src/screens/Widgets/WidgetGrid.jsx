@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { MAX_CHROME_FONT_SCALE } from "@assets/fonts";
 import { lightColors } from "@assets/colors";
 import { spacing } from "@assets/layout";
 import AppText from "@components/AppText";
@@ -29,10 +30,18 @@ const WidgetGrid = ({ rows, entry, isWatch }) => {
               <View key={name} style={[styles.cell, { flex }]}>
                 <Widget name={name} entry={entry} isAndroid={isAndroid} />
                 <View accessible style={styles.caption}>
-                  <AppText variant="captionStrong" style={styles.captionText}>
+                  <AppText
+                    maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                    variant="captionStrong"
+                    style={styles.captionText}
+                  >
                     {name}
                   </AppText>
-                  <AppText variant="footnote" style={styles.captionText}>
+                  <AppText
+                    maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                    variant="footnote"
+                    style={styles.captionText}
+                  >
                     {description}
                   </AppText>
                 </View>

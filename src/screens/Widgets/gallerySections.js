@@ -37,7 +37,7 @@ const HOME_SCREEN = {
   title: "Home Screen",
   steps: [
     "Touch and hold an empty area of the Home Screen.",
-    "Tap Edit, then Add Widget. On iOS 17, tap +.",
+    "Tap Edit, then Add Widget. On iOS 17, tap the + button.",
     "Search for Leeway, then pick a widget and a size.",
     "To change a Gauge's account, touch and hold it and tap Edit Widget.",
   ],
@@ -118,7 +118,7 @@ const WATCH = {
     "Install Leeway from the Watch app on your iPhone.",
     "Touch and hold the watch face, tap Edit and swipe to Complications.",
     "Tap a slot and choose Leeway.",
-    "For the Smart Stack, turn the Digital Crown, touch and hold a widget, then tap +.",
+    "For the Smart Stack, turn the Digital Crown, touch and hold a widget, then tap the + button.",
   ],
   rows: [
     [
