@@ -10,7 +10,7 @@ import {
   pressButton,
   pressControl,
 } from "@test/support/userActions";
-import { version } from "../../../package.json";
+import { version } from "../../../app.json";
 
 const getSwitch = (name) => screen.getByRole("switch", { name });
 
