@@ -32,7 +32,12 @@ export const createFakeNotifier = ({ notifications: state }, clock) => {
       .filter(({ fireAt }) => fireAt <= clock.getTime())
       .forEach(displayNotification);
 
-  const schedule = async (kind, accountId, fireAt, { id, title, body }) => {
+  const scheduleNotification = async (
+    kind,
+    accountId,
+    fireAt,
+    { id, title, body },
+  ) => {
     deliverDueNotifications();
     const now = clock.getTime();
     const notification = { id, kind, accountId, fireAt, title, body };
@@ -46,9 +51,9 @@ export const createFakeNotifier = ({ notifications: state }, clock) => {
   };
 
   return {
-    schedule,
+    schedule: scheduleNotification,
     fireNow: (kind, accountId, content) =>
-      schedule(kind, accountId, clock.getTime(), content),
+      scheduleNotification(kind, accountId, clock.getTime(), content),
     cancel: async (accountId, { id } = {}) => {
       deliverDueNotifications();
       if (id) {

@@ -43,7 +43,7 @@ const listNotifications = async () => {
   return entries.filter((entry) => entry.accountId);
 };
 
-const cancel = async (accountId, { id } = {}) => {
+const cancelNotifications = async (accountId, { id } = {}) => {
   if (id) {
     await notifee.cancelTriggerNotification(id);
     return;
@@ -62,7 +62,7 @@ export const createNotifier = ({ clock, keyValueStore }) => ({
       ? fireNow(kind, accountId, content)
       : createTrigger(kind, accountId, fireAt, content),
   fireNow,
-  cancel,
+  cancel: cancelNotifications,
   listNotifications,
   getPermission: () => getPermission(keyValueStore),
   requestPermission: () => requestPermission(keyValueStore),
