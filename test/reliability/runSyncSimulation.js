@@ -64,6 +64,12 @@ const runStep = async (app, providers, step) => {
         (id) => selectAccount(app.getState(), id).name,
       );
 
+  // A later flush clears the report of a failed one, so every report is collected.
+  const failedFlushSteps = [];
+  const unsubscribe = app.store.subscribe(() =>
+    failedFlushSteps.push(...app.getState().session.failedFlushSteps),
+  );
+
   providers.setFaults(faultsByUserId);
   credentialStore.setLocked(deviceEvent === "locked");
   await networkMonitor.setOnline(deviceEvent !== "offline");
@@ -78,10 +84,11 @@ const runStep = async (app, providers, step) => {
   await waitUntil(() => listSyncingUserIds().every(providers.isStalled));
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
   const syncResults = await Promise.all(syncs);
+  unsubscribe();
 
   return {
     syncResults,
-    failedFlushSteps: app.getState().session.failedFlushSteps,
+    failedFlushSteps,
     syncingUserIds: listSyncingUserIds(),
     timerCount: jest.getTimerCount(),
     usages: selectAccountUsages(app.getState()),

@@ -15,6 +15,7 @@ import {
   NOTIFICATIONS_ON,
   OTHER_USER_LOGIN,
   startStoreApp,
+  WORK,
 } from "@test/support/startStoreApp";
 import { addAccount } from "./accountThunks";
 
@@ -96,21 +97,24 @@ describe("a new account", () => {
     expect((await app.readStoredState()).accounts).toEqual([]);
     expect(app.services.credentialStore.listAccountIds()).toEqual([]);
   });
+});
 
-  test("is not reported as expired by a sync that runs before its credential is written", async () => {
-    const app = await startStoreApp({
-      accounts: [],
-      settings: NOTIFICATIONS_ON,
-    });
-    const resumeWrite = delayNextCall(
-      app.services.credentialStore,
-      "setCredential",
-    );
-    const addition = addTestAccount(app);
-    await drainMicrotasks();
+describe("a sync that starts before a new account's credential is written", () => {
+  let app;
+  let resumeWrite;
+  let addition;
+  let sync;
 
-    const sync = app.requestSync();
+  beforeEach(async () => {
+    app = await startStoreApp({ accounts: [WORK], settings: NOTIFICATIONS_ON });
+    resumeWrite = delayNextCall(app.services.credentialStore, "setCredential");
+    addition = addTestAccount(app);
     await drainMicrotasks();
+    sync = app.requestSync();
+    await drainMicrotasks();
+  });
+
+  test("does not report the account as expired", async () => {
     resumeWrite();
     await Promise.all([addition, sync]);
 
@@ -121,23 +125,12 @@ describe("a new account", () => {
     expect(app.services.notifier.getDelivered()).toEqual([]);
   });
 
-  test("whose credential write fails does not break an overlapping sync", async () => {
-    const app = await startStoreApp({ accounts: [] });
-    const resumeWrite = delayNextCall(
-      app.services.credentialStore,
-      "setCredential",
-    );
-    const addition = addTestAccount(app);
-    await drainMicrotasks();
-    const sync = app.requestSync();
-    await drainMicrotasks();
-
+  test("succeeds for another account when the write fails", async () => {
     app.services.credentialStore.setLocked(true);
     resumeWrite();
 
     await expect(addition).rejects.toThrow("locked");
-    await sync;
-    expect(app.getState().session.failedFlushSteps).toEqual([]);
+    expect(await sync).toBe(true);
   });
 });
 
